@@ -1,0 +1,11 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module-resolver',
+      { alias: { '@': './src', '@domain': './domain', '@dev': './dev' } },
+    ],
+    ['module:react-native-dotenv', { moduleName: '@env' }],
+    'react-native-worklets/plugin',
+  ],
+};
