@@ -1,0 +1,19 @@
+import Svg, { Path, Rect } from 'react-native-svg';
+import { usePalette } from '@/theme/theme';
+import { keyPath } from './keyPath';
+
+/** The app's icon. On a green page its tile melts away and leaves the key. */
+export function BrandMark({ size }: { size: number }) {
+  const palette = usePalette();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 156 156" aria-hidden>
+      <Rect width={156} height={156} rx={36} fill={palette.brand} />
+      <Path
+        d={keyPath}
+        transform="translate(28 28)"
+        fill={palette.onBrand}
+        fillRule="evenodd"
+      />
+    </Svg>
+  );
+}
