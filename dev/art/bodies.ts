@@ -21,10 +21,11 @@ export type Body = {
   axles: [front: number, rear: number];
   tyre: number;
   spokes: number;
+  caliper?: string;
   /** Unpainted arches and sills. */
   rugged?: boolean;
   grille: [halfWidth: number, depth: number, bars?: 'upright'];
-  tail: 'bar' | 'split' | 'upright';
+  tail: 'bar' | 'split' | 'upright' | 'pickup' | 'vented';
   mirror: Spot;
   handles: Spot[];
   /** The paths of the side view. */
@@ -174,7 +175,7 @@ export const bodies: Record<CarBody, Body> = {
     spokes: 6,
     rugged: true,
     grille: [54, 35],
-    tail: 'upright',
+    tail: 'pickup',
     mirror: [166, 132],
     handles: [
       [240, 114],
@@ -232,9 +233,10 @@ export const bodies: Record<CarBody, Body> = {
     belt: 83,
     axles: [104, 366],
     tyre: 35,
+    caliper: '#C8232C',
     spokes: 5,
     grille: [0, 0],
-    tail: 'bar',
+    tail: 'vented',
     mirror: [166, 87],
     handles: [[250, 73]],
     outline:

@@ -1,6 +1,6 @@
 import type { Body } from './bodies';
-import { drawNose, drawTail } from './fascias';
 import { BLACK, PLASTIC, WHITE } from './materials';
+import { drawNose } from './nose';
 import {
   box,
   clipped,
@@ -12,6 +12,7 @@ import {
   ring,
   shape,
 } from './svg';
+import { drawTail } from './tail';
 
 /** Every end is drawn this wide, then stretched to the body's true width. */
 const DRAWN_WIDTH = 184;

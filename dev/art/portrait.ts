@@ -13,7 +13,7 @@ import {
 } from './svg';
 
 const SKINS = ['#F4CFB2', '#E7B48F', '#CF9669', '#A86F48', '#7D4E33'];
-const HAIRS = ['#231C1C', '#3E2A20', '#6B4226', '#1D2129', '#9A6634'];
+const HAIRS = ['#231C1C', '#1D2129', '#3E2A20', '#6B4226', '#9A6634'];
 const OUTFITS = [
   { wall: '#D6EBE1', top: '#0F5F48' },
   { wall: '#FBE6C8', top: '#B5532F' },
@@ -63,8 +63,10 @@ const INK = '#2A1F1D';
 /** A head and shoulders that fill a square of 400. */
 export function drawSitter(seed: number) {
   const roll = dice(seed);
-  const skin = nth(SKINS, roll(0, SKINS.length));
-  const hair = nth(HAIRS, roll(0, HAIRS.length));
+  const depth = roll(0, SKINS.length);
+  const skin = nth(SKINS, depth);
+  // Hair stays darker than the skin, so that it reads in a small avatar.
+  const hair = nth(HAIRS, roll(0, HAIRS.length - depth * 0.6));
   const shade = mix(skin, '#6B2F1E', 0.24);
   const { wall, top } = nth(OUTFITS, seed);
   const { behind, over } = nth(HAIRCUTS, seed);
@@ -72,7 +74,7 @@ export function drawSitter(seed: number) {
     line(`${ring(28, 184, 20)}M0 180Q5 180 8 183M48 181L67 177`, INK, 3),
   );
   return moved(
-    'translate(200 0)',
+    'translate(200 -22) scale(1.14)',
     box(-200, 0, 400, 400, wall),
     disc(0, 200, 164, '#FFFFFF', 0.35),
     shape(behind, mix(hair, '#000000', 0.12)),

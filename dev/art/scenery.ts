@@ -109,28 +109,52 @@ export const towers = (
     ].join('');
   });
 
-export const tree = (roll: Dice, x: number, size: number, leaf: string) =>
-  moved(
+/** A clump of leaves as one path, which rasterises much faster than many. */
+const foliage = (roll: Dice, x: number, y: number, spread: number) =>
+  repeat(spread * 0.9, () => {
+    const [turn, reach] = [roll(0, 6.3), Math.sqrt(roll(0, 1)) * spread];
+    const [left, top] = [
+      x + Math.cos(turn) * reach - 7,
+      y + Math.sin(turn) * reach * 0.7,
+    ];
+    const droop = Math.round(roll(-2, 6));
+    return `M${Math.round(left)} ${Math.round(top)}l8 -5l7 ${droop + 5}l-8 5Z`;
+  });
+
+export function tree(roll: Dice, x: number, size: number, leaf: string) {
+  const shade = mix(leaf, '#0A2420', 0.36);
+  // Boughs spiral outwards by the golden angle, which fills a crown evenly.
+  const bough = (index: number) => {
+    const reach = Math.sqrt(1 - index / 17) * roll(70, 86);
+    const [across, up] = [
+      Math.cos(index * 2.4) * reach,
+      Math.sin(index * 2.4) * reach * 0.88 - 226,
+    ];
+    return (
+      oval(across, up + 3, 28, 20, shade) +
+      shape(foliage(roll, across, up + 4, 36), shade) +
+      shape(foliage(roll, across - 2, up - 4, 30), leaf) +
+      shape(
+        foliage(roll, across - 8, up - 12, 18),
+        mix(leaf, '#FFF6B8', roll(0.12, 0.38)),
+      )
+    );
+  };
+  return moved(
     `translate(${x} 0) scale(${size})`,
     shape(
-      'M-9 0Q-4 -70 -7 -120L-34 -175L-28 -178L0 -136L24 -184L30 -180L7 -118Q5 -60 10 0Z',
+      'M-8 0Q-3 -70 -6 -120L-40 -195L-36 -198L0 -136L30 -204L34 -200L6 -118Q4 -60 9 0Z',
       '#4A3B32',
     ),
-    ...[mix(leaf, '#0A2420', 0.4), leaf, mix(leaf, '#FFF6B8', 0.25)].map(
-      (tone, layer) =>
-        repeat(30 + layer * 8, () => {
-          const [turn, reach] = [
-            roll(0, 6.3),
-            Math.sqrt(roll(0, 1)) * (92 - layer * 10),
-          ];
-          return disc(
-            Math.cos(turn) * reach - layer * 8,
-            Math.sin(turn) * reach * 0.78 - 222 - layer * 13,
-            roll(20, 32) - layer * 7.5,
-            tone,
-          );
-        }),
-    ),
+    repeat(17, bough),
+  );
+}
+
+export const hedge = (roll: Dice) =>
+  band(-44, 44, '#3A6045') +
+  shape(
+    repeat(30, bush => foliage(roll, bush * 41, -36, 24)),
+    '#4C7852',
   );
 
 export const palm = (roll: Dice, x: number, leaf: string) => {

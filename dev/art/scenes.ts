@@ -3,6 +3,7 @@ import {
   WIDTH,
   band,
   clouds,
+  hedge,
   hills,
   palm,
   peaks,
@@ -14,7 +15,7 @@ import {
   townhouse,
   tree,
 } from './scenery';
-import { box, fadeY, glow, mix, moved, oval, repeat, shape } from './svg';
+import { box, fadeY, glow, mix, moved, oval, repeat } from './svg';
 
 type Scene = {
   /** From the zenith down to the horizon. */
@@ -69,8 +70,8 @@ const street = (leaf: string): Scene => ({
           nth(WALLS, first + index),
         ),
       ),
-      band(-600, 600, '#FFF9EC', 0.22),
-      band(-44, 44, '#3E6647'),
+      band(-460, 460, 'url(#haze)', 0.65),
+      hedge(roll),
       tree(roll, roll(50, 130), 1.35, leaf),
       tree(roll, roll(1070, 1160), 1.3, leaf),
     ];
@@ -149,9 +150,7 @@ const scenes: Scene[] = [
       towers(roll, 390, '#B0C9E0'),
       towers(roll, 300, '#86A5C4', '#EAF4FC'),
       band(-220, 220, 'url(#haze)'),
-      ...[40, 150, 1050, 1160].map(x =>
-        tree(roll, x, roll(0.5, 0.66), '#5C9E62'),
-      ),
+      ...[90, 1110].map(x => tree(roll, x, roll(0.62, 0.78), '#5C9E62')),
       railing('#5B6B7D'),
     ],
   },
@@ -187,15 +186,12 @@ const scenes: Scene[] = [
   studio('#2F6B5C', '#5D8479'),
 ];
 
+/** Unmarked, because titles are set over this part of the picture. */
 const road = (colour: string) =>
   band(0, 14, mix(colour, '#F3EFE6', 0.62)) +
   band(14, 8, mix(colour, '#F3EFE6', 0.3)) +
   band(22, 4, '#000000', 0.16) +
-  shape(
-    repeat(5, dash => `M${dash * 300 - 80} 232h160l${dash * 5 - 7} 9h-166Z`),
-    '#F6F3E8',
-    0.5,
-  );
+  repeat(10, joint => box(joint * 124 + 40, 12, 2, 10, '#000000', 0.14));
 
 /** Gives the backdrop, and the colour of its sky for the car to reflect. */
 export function drawScene(seed: number, horizon: number) {

@@ -5,7 +5,10 @@ import { disc, line, mirrored, moved, repeat, ring, shape } from './svg';
 const SPOKE = 'M1 10L3 34L8 71L16 69.5L9 32L9 8Z';
 
 /** Drawn with a radius of 100, then scaled to the tyre. */
-export function drawWheel({ tyre, spokes, rugged }: Body, axle: number) {
+export function drawWheel(
+  { tyre, spokes, rugged, caliper = '#23272E' }: Body,
+  axle: number,
+) {
   const slimming = spokes > 7 ? 0.62 : 1;
   const spoke = mirrored(
     shape(SPOKE, 'url(#alloy)'),
@@ -22,11 +25,7 @@ export function drawWheel({ tyre, spokes, rugged }: Body, axle: number) {
       disc(0, 0, 53, '#454B55'),
       line(ring(0, 0, 44), '#626974', 7),
       disc(0, 0, 30, '#1A1D23'),
-      line(
-        'M46 -22A51 51 0 0 1 46 22',
-        spokes === 5 ? '#C8232C' : '#23272E',
-        15,
-      ),
+      line('M46 -22A51 51 0 0 1 46 22', caliper, 15),
       repeat(spokes, index =>
         moved(
           `rotate(${axle + (index * 360) / spokes}) scale(${slimming} 1)`,

@@ -1,4 +1,5 @@
 import type { Body } from './bodies';
+import { badge, plate } from './emblems';
 import { BLACK, CHROME, PLASTIC, WHITE } from './materials';
 import {
   box,
@@ -9,21 +10,8 @@ import {
   moved,
   oval,
   repeat,
-  ring,
   shape,
 } from './svg';
-
-/** A dealer's plate with no number, so that it agrees with any listing. */
-const plate = (y: number) =>
-  moved(
-    `translate(0 ${y})`,
-    box(-21, -5.8, 42, 11, BLACK, 0.6, 1.8),
-    box(-20, -4.5, 40, 9, '#EEF1F4', 1, 1.2),
-    line(`${ring(-6, 0, 2.2)}M-3.8 0H8v-2M4.6 0v-1.6`, '#0A6A4B', 1.2),
-  );
-
-const badge = (y: number) =>
-  disc(0, y, 4.2, 'url(#alloy)') + disc(0, y, 2.9, PLASTIC);
 
 function grille({ nose, grille: [half, depth, bars] }: Body) {
   if (depth === 0) {
@@ -115,63 +103,5 @@ export function drawNose(body: Body) {
     rugged ? box(-42, sill, 84, 6, 'url(#alloy)', 0.85, 3) : '',
     grille(body),
     plate(Math.min(sill + 24, nose - depth - 6)),
-  ].join('');
-}
-
-function tailLamp({ belt, tail }: Body) {
-  const [housing, light] = {
-    bar: [
-      'M-1 -9H60L87 -8Q91 -13 89 -19L62 -18L52 -13H-1Z',
-      'M0 -11H60L86 -11L85 -16H66',
-    ],
-    split: [
-      'M38 -9L86 -6Q91 -12 89 -20L50 -19Q42 -16 38 -9Z',
-      'M46 -11.5L85 -9.5L85 -16H58',
-    ],
-    upright: ['M75 -2H84Q91 -14 91 -38H75Z', 'M79 -7V-33H87'],
-  }[tail] as [string, string];
-  return moved(
-    `translate(0 ${belt})`,
-    line(housing, BLACK, 1.2, 0.8),
-    shape(housing, 'url(#ruby)'),
-    line(light, '#FF3B3B', 3.6, 0.4),
-    line(light, '#FF8A7E', 1.2),
-  );
-}
-
-export function drawTail(body: Body) {
-  const { sill, belt, rugged, tail } = body;
-  const bumper = sill + (belt - sill) * 0.42;
-  const edge = tail === 'upright' ? 73 : 62;
-  return [
-    shape(
-      `M-78 ${belt + 6}H78L82 ${belt - 3}Q0 ${belt} -82 ${belt - 3}Z`,
-      'url(#bonnet)',
-    ),
-    box(-92, belt - 16, 184, 14, 'url(#hollow)', 0.7),
-    line(`M-80 ${belt - 2}Q0 ${belt + 1} 80 ${belt - 2}`, 'url(#glint)', 1),
-    shape(`M-44 ${bumper + 21}H44L35 ${bumper + 4}H-35Z`, 'url(#hollow)'),
-    box(-92, bumper - 16, 184, 11, 'url(#hollow)', 0.7),
-    oval(0, bumper - 3, 110, 4, 'url(#highlight)', 0.6),
-    mirrored(
-      line(
-        `M${edge + 3} ${belt + 7}L${edge} ${bumper + 9}q-1 -9 -10 -9H0`,
-        BLACK,
-        0.55,
-        0.6,
-      ),
-      tailLamp(body),
-    ),
-    shape(`M-92 ${sill}v9L-62 ${sill + 16}H62L92 ${sill + 9}v-9Z`, PLASTIC),
-    rugged
-      ? box(-40, sill, 80, 7, 'url(#alloy)', 0.85, 3)
-      : repeat(5, fin => box(fin * 15 - 31, sill, 2, 10, '#39404A')),
-    mirrored(
-      box(64, sill + 19, 19, 2.6, '#A3141E', 1, 1.3),
-      box(52, sill + 3, 20, 8, 'url(#alloy)', 1, 4),
-      box(53.3, sill + 4.3, 17.4, 5.4, '#040507', 1, 2.7),
-    ),
-    plate(bumper + 12),
-    badge(belt - (tail === 'upright' ? 18 : 10)),
   ].join('');
 }
