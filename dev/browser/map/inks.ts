@@ -19,7 +19,7 @@ const dark: Inks = {
   centre: '#232837',
   building: '#222D3D',
   park: '#18382F',
-  water: '#0F2C4A',
+  water: '#14395C',
   border: '#3E4C62',
   street: '#2D394B',
   road: '#3E4C62',

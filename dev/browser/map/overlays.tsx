@@ -103,7 +103,9 @@ const useStyles = themedStyles(palette => ({
     gap: 1,
     borderRadius: radius.field,
     overflow: 'hidden',
-    backgroundColor: palette.line,
+    borderWidth: 1,
+    borderColor: palette.fieldLine,
+    backgroundColor: palette.fieldLine,
   },
   step: {
     width: sizes.touch,

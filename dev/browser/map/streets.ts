@@ -61,10 +61,10 @@ function paintDistrict(
   for (const column of columns) {
     for (const row of rows) {
       const topic = column * 53 + row;
-      if (luck(topic) < 0.025) {
+      if (luck(topic) < 0.035) {
         pen.fillStyle = ink.park;
         pen.fillRect(column * width, row * height, width, height);
-      } else if (width > 48) {
+      } else if (size > 280) {
         pen.fillStyle = ink.building;
         paintBuildings(
           pen,
@@ -100,40 +100,32 @@ function paintDistrict(
 export function paintDistricts(pen: Pen, camera: Camera, ink: Inks) {
   if (camera.transform.k / 2 ** DISTRICT_LEVEL >= 40) {
     const { cell, cells } = lattice(camera, DISTRICT_LEVEL);
+    pen.globalAlpha = Math.min(1, (cell - 20) / 60);
     cells().forEach(district => paintDistrict(pen, district, cell, ink));
+    pen.globalAlpha = 1;
   }
 }
 
-const NETWORKS = [
-  {
-    level: DISTRICT_LEVEL,
-    trace: straightPath,
-    fill: 'road',
-    edge: 'roadEdge',
-    weight: 0.3,
-  },
-  {
-    level: 12,
-    trace: curvedPath,
-    fill: 'motorway',
-    edge: 'motorwayEdge',
-    weight: 0.17,
-  },
-  {
-    level: 9,
-    trace: curvedPath,
-    fill: 'motorway',
-    edge: 'motorwayEdge',
-    weight: 0.1,
-  },
-] as const;
+const ROAD = { fill: 'road', edge: 'roadEdge', closest: 14 } as const;
+const MOTORWAY = {
+  fill: 'motorway',
+  edge: 'motorwayEdge',
+  closest: 56,
+} as const;
 
-/** Each network appears once its roads are far enough apart to tell. */
+const NETWORKS = [
+  { ...ROAD, level: DISTRICT_LEVEL, trace: straightPath, weight: 0.3 },
+  { ...ROAD, level: 11, trace: curvedPath, weight: 0.12 },
+  { ...MOTORWAY, level: 12, trace: curvedPath, weight: 0.17 },
+  { ...MOTORWAY, level: 9, trace: curvedPath, weight: 0.1 },
+];
+
+/** A network appears once its roads are `closest` pixels apart. */
 export function paintRoads(pen: Pen, camera: Camera, ink: Inks) {
-  NETWORKS.filter(
-    ({ level }) =>
-      camera.transform.k / 2 ** level >= (level === DISTRICT_LEVEL ? 14 : 56),
-  ).forEach(({ level, trace, fill, edge, weight }) => {
+  for (const { level, closest, trace, fill, edge, weight } of NETWORKS) {
+    if (camera.transform.k / 2 ** level < closest) {
+      continue;
+    }
     const { cell, lines } = lattice(camera, level);
     const roads = lines().map(trace);
     const width = clamp(Math.sqrt(cell) * weight, 1, 40);
@@ -143,5 +135,5 @@ export function paintRoads(pen: Pen, camera: Camera, ink: Inks) {
     pen.strokeStyle = ink[fill];
     pen.lineWidth = width;
     roads.forEach(road => pen.stroke(road));
-  });
+  }
 }
