@@ -17,5 +17,12 @@ module.exports = {
       // These ship as ES modules only.
       transformIgnorePatterns: ['/node_modules/(?!jose|uuid)'],
     },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/test/phone'],
+      testMatch: ['**/*.phone.js'],
+      clearMocks: true,
+    },
   ],
 };
