@@ -1,0 +1,9 @@
+// Each platform links only its own sign-in.
+module.exports = {
+  dependencies: {
+    '@invertase/react-native-apple-authentication': {
+      platforms: { android: null },
+    },
+    '@react-native-google-signin/google-signin': { platforms: { ios: null } },
+  },
+};
