@@ -5,7 +5,7 @@ module.exports = {
       'module-resolver',
       { alias: { '@': './src', '@domain': './domain', '@dev': './dev' } },
     ],
-    ['module:react-native-dotenv', { moduleName: '@env' }],
+    ['module:react-native-dotenv', { moduleName: '@env', quiet: true }],
     'react-native-worklets/plugin',
   ],
 };

@@ -1,0 +1,28 @@
+import {
+  CARD_TOKENS_KEY,
+  CARD_TOKENS_URL,
+  FIREBASE_API_KEY,
+  FIREBASE_APP_ID,
+  FIREBASE_PROJECT_ID,
+  FUNCTIONS_URL,
+  GOOGLE_MAPS_API_KEY,
+  GOOGLE_WEB_CLIENT_ID,
+  LINK_HOST,
+  SENTRY_DSN,
+} from '@env';
+
+export const environment = {
+  FIREBASE_API_KEY,
+  FIREBASE_PROJECT_ID,
+  FIREBASE_APP_ID,
+  FUNCTIONS_URL,
+  CARD_TOKENS_URL,
+  CARD_TOKENS_KEY,
+  LINK_HOST,
+};
+
+export const deviceKeys = {
+  googleMapsKey: GOOGLE_MAPS_API_KEY,
+  googleClientId: GOOGLE_WEB_CLIENT_ID,
+  sentryDsn: SENTRY_DSN,
+};
