@@ -7,6 +7,7 @@ const nativeOnly = [
   'react-native-get-random-values',
   'react-native-image-picker',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-share',
   '**/device/native/*',
 ];
