@@ -1,0 +1,3 @@
+export type AccountCalls = {};
+
+export type AccountRefusal = never;

@@ -1,0 +1,3 @@
+export type BookingCalls = {};
+
+export type BookingRefusal = never;

@@ -1,0 +1,1 @@
+export type Call<Input, Output = null> = { input: Input; output: Output };

@@ -1,0 +1,3 @@
+export type ClaimsCalls = {};
+
+export type ClaimsRefusal = never;

@@ -1,0 +1,3 @@
+export type HostingCalls = {};
+
+export type HostingRefusal = never;

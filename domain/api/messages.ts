@@ -1,0 +1,3 @@
+export type MessagesCalls = {};
+
+export type MessagesRefusal = never;

@@ -1,0 +1,3 @@
+export type SearchCalls = {};
+
+export type SearchRefusal = never;

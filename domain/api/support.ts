@@ -1,0 +1,3 @@
+export type SupportCalls = {};
+
+export type SupportRefusal = never;

@@ -1,0 +1,54 @@
+import { languages, type Language } from './records/people';
+import { HOUR, MINUTE } from './time';
+import { fromWallTime, toWallTime, zoneOffset } from './zones';
+
+export const languageOf = (locale: string): Language =>
+  languages.find(language => locale.split('-')[0] === language) ?? 'en';
+
+export const carName = (car: { make: string; model: string }) =>
+  `${car.make} ${car.model}`;
+
+const clock = { hour: 'numeric', minute: '2-digit' } as const;
+const date = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+
+const timeStyles = {
+  clock,
+  date,
+  moment: { ...date, ...clock },
+  shortDate: { day: 'numeric', month: 'short' },
+  shortMoment: { day: 'numeric', month: 'short', ...clock },
+  fullDate: { day: 'numeric', month: 'long', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short' },
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type TimeStyle = keyof typeof timeStyles;
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function offsetLabel(offset: number) {
+  const hours = Math.trunc(Math.abs(offset) / HOUR);
+  const minutes = (Math.abs(offset) % HOUR) / MINUTE;
+  return `UTC${offset < 0 ? '−' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
+}
+
+/** A time as the zone's clocks show it. One shown twice carries its offset. */
+export function formatTime(
+  time: number,
+  zone: string,
+  style: TimeStyle,
+  locale: string,
+) {
+  const key = `${locale} ${zone} ${style}`;
+  const format =
+    formats.get(key) ??
+    new Intl.DateTimeFormat(locale, { ...timeStyles[style], timeZone: zone });
+  formats.set(key, format);
+  const repeats =
+    'hour' in timeStyles[style] &&
+    fromWallTime(toWallTime(time, zone), zone).occurrences > 1;
+  return repeats
+    ? `${format.format(time)} (${offsetLabel(zoneOffset(time, zone))})`
+    : format.format(time);
+}

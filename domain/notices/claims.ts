@@ -1,0 +1,3 @@
+import type { NoticeRow } from './row';
+
+export const claimsNotices = {} satisfies Record<string, NoticeRow>;

@@ -1,0 +1,2 @@
+/** Collections that only sign-in and account deletion use. */
+export type AccountRecords = {};

@@ -1,0 +1,2 @@
+/** What the server derives for search. */
+export type SearchRecords = {};

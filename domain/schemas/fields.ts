@@ -1,0 +1,42 @@
+import Joi from 'joi';
+import { limits } from '../limits';
+import { parseMoney } from '../money';
+
+/** Safe as one segment of a document path; Firestore reserves `__name__`. */
+export const idField = Joi.string().pattern(/^(?!__)[\w-]{1,200}$/);
+
+const YEAR_2200 = Date.UTC(2200, 0);
+export const timeField = Joi.number().integer().min(0).max(YEAR_2200);
+
+/** Minor units. A total may be many times the highest price. */
+export const amountField = Joi.number().integer().min(0);
+
+export const lineField = Joi.string().trim().max(limits.line);
+export const noteField = Joi.string().trim().max(limits.note);
+
+export const pointFields = {
+  lat: Joi.number().min(-90).max(90),
+  lng: Joi.number().min(-180).max(180),
+};
+
+export const readingsFields = {
+  odometerKm: Joi.number().integer().min(0).max(limits.odometerKm),
+  fuelPct: Joi.number().integer().min(0).max(100),
+};
+
+/** A form's typed amount, turned into minor units. */
+export const typedMoneyField = <Form>(
+  currencyOf: (form: Form) => string,
+  { allowZero = false } = {},
+) =>
+  Joi.string()
+    .max(limits.name)
+    .custom((text: string, helpers) => {
+      const parsed = parseMoney(text, currencyOf(helpers.state.ancestors[0]));
+      if ('problem' in parsed) {
+        return helpers.error(`money.${parsed.problem}`);
+      }
+      return parsed.amount > 0 || allowZero
+        ? parsed.amount
+        : helpers.error('money.zero');
+    });

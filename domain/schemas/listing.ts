@@ -1,0 +1,69 @@
+import Joi from 'joi';
+import { limits } from '../limits';
+import { isCurrency } from '../money';
+import {
+  accessMethods,
+  fuels,
+  transmissions,
+  vehicleTypes,
+  type ListingTerms,
+} from '../records/cars';
+import {
+  amountField,
+  idField,
+  lineField,
+  noteField,
+  pointFields,
+} from './fields';
+
+const name = lineField.max(limits.name);
+const whole = (least: number, most: number) =>
+  Joi.number().integer().min(least).max(most);
+const quarterOfDay = whole(0, 24 * 60 - 15).multiple(15);
+const price = amountField.max(limits.price);
+
+const listingFields = {
+  make: name,
+  model: name,
+  year: whole(1900, 2100),
+  type: Joi.valid(...vehicleTypes),
+  plate: lineField.max(15).uppercase(),
+  seats: whole(1, 15),
+  fuel: Joi.valid(...fuels),
+  transmission: Joi.valid(...transmissions),
+  description: noteField.allow(''),
+  houseRules: Joi.array().items(lineField.optional()).max(limits.houseRules),
+  photoUrls: Joi.array()
+    .items(idField.optional())
+    .unique()
+    .min(1)
+    .max(limits.listingPhotos),
+  address: lineField,
+  ...pointFields,
+  currency: Joi.string().custom((code: string, helpers) =>
+    isCurrency(code) ? code : helpers.error('any.only'),
+  ),
+  priceHour: price.min(1),
+  priceDay: price.min(1),
+  minHours: whole(1, 720),
+  instantBook: Joi.boolean(),
+  deliveryEnabled: Joi.boolean(),
+  deliveryRadiusKm: Joi.number().min(0).max(200),
+  deliveryFee: price,
+  accessMethod: Joi.valid(...accessMethods),
+  lockboxCode: lineField
+    .max(20)
+    .when('accessMethod', { is: 'connected', then: Joi.allow(null) }),
+  weeklyUse: Joi.array()
+    .items(
+      Joi.object({
+        weekdays: Joi.array().items(whole(0, 6)).unique().min(1),
+        from: quarterOfDay,
+        to: quarterOfDay,
+      }).optional(),
+    )
+    .max(14),
+  turnaroundMinutes: whole(0, 24 * 60).multiple(15),
+};
+
+export const listingSchema = Joi.object<ListingTerms>(listingFields);

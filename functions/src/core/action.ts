@@ -1,0 +1,58 @@
+import type Joi from 'joi';
+import type { ActionName, InputOf, OutputOf, RefusalCode } from '@domain/api';
+import type { User } from '@domain/records/people';
+import { Refused, type Refusal } from '@domain/refusal';
+import type { Run, Transact } from './run';
+
+export type OpenCall = Run & {
+  /** The same for every repeat of this request; fit for ids and references. */
+  key: string;
+};
+
+export type UserCall = OpenCall & {
+  user: User;
+  /** The transaction that has the effect. Its result is the action's, for good. */
+  once: Transact;
+};
+
+type Handler<Name extends ActionName, Call> = (
+  call: Call,
+  input: InputOf<Name>,
+) => Promise<
+  null extends OutputOf<Name> ? OutputOf<Name> | void : OutputOf<Name>
+>;
+
+export type Action<Name extends ActionName> = {
+  /** Every field is required, and no other is taken. */
+  input: Record<keyof InputOf<Name>, Joi.Schema>;
+} & (
+  | { access: 'anyone'; run: Handler<Name, OpenCall> }
+  | {
+      /** `account` lets a suspended user in; `member` and `support` do not. */
+      access: 'account' | 'member' | 'support';
+      run: Handler<Name, UserCall>;
+    }
+);
+
+export type Actions<Names extends ActionName = ActionName> = {
+  [Name in Names]: Action<Name>;
+};
+
+export function refuseIf(refusal: Refusal | RefusalCode | null | false) {
+  if (typeof refusal === 'string') {
+    throw new Refused(refusal);
+  }
+  if (refusal) {
+    throw new Refused(refusal.code, refusal.facts);
+  }
+}
+
+/** The clean value, or a refusal that names the field at fault. */
+export function checked<Value>(schema: Joi.Schema<Value>, raw: unknown): Value {
+  const { value, error } = schema.validate(raw, { presence: 'required' });
+  if (error) {
+    const field = error.details[0]?.path.join('.').slice(0, 60) ?? '';
+    throw new Refused('invalidInput', { field });
+  }
+  return value;
+}

@@ -1,0 +1,145 @@
+import { createHash } from 'node:crypto';
+import Joi from 'joi';
+import type { ActionName } from '@domain/api';
+import { Refused } from '@domain/refusal';
+import { idField } from '@domain/schemas/fields';
+import { GatewayDown } from '../gateways/http';
+import {
+  checked,
+  refuseIf,
+  type Actions,
+  type OpenCall,
+  type UserCall,
+} from './action';
+import type { Run, Transact } from './run';
+
+type Request = { action: ActionName; requestId: string; input: unknown };
+
+/** An action whose input has been checked but is no longer known to the compiler. */
+type AnyAction = {
+  access: Actions[ActionName]['access'];
+  input: Joi.SchemaMap;
+  run(call: OpenCall | UserCall, input: unknown): Promise<unknown>;
+};
+
+const envelope = Joi.object<Request>({
+  action: Joi.string().max(60),
+  requestId: idField,
+  input: Joi.any(),
+});
+
+async function runAsUser(
+  call: OpenCall,
+  userId: string | null,
+  action: AnyAction,
+  rawInput: unknown,
+) {
+  const storedAnswer = () => call.db.get('answers', call.key);
+  // A token outlives its user by up to an hour, so the document decides.
+  const [user, answered] = await Promise.all([
+    userId ? call.db.get('users', userId) : null,
+    storedAnswer(),
+  ]);
+  if (!user) {
+    throw new Refused('signedOut');
+  }
+  if (answered) {
+    return answered.result;
+  }
+  refuseIf(action.access !== 'account' && user.suspended && 'suspended');
+  refuseIf(action.access === 'support' && !user.isSupport && 'notAllowed');
+
+  const once: Transact = body =>
+    call.transact(async work => {
+      const earlier = await work.get('answers', call.key);
+      if (earlier) {
+        return earlier.result as Awaited<ReturnType<typeof body>>;
+      }
+      const result = await body(work);
+      work.set('answers', {
+        id: call.key,
+        userId: user.id,
+        result: result ?? null,
+        createdAt: work.now,
+      });
+      return result;
+    });
+
+  const input = checked(Joi.object(action.input), rawInput);
+  try {
+    return await action.run({ ...call, user, once }, input);
+  } catch (error) {
+    // A twin of this request may have won, and be why this one was refused.
+    const twin = error instanceof Refused && (await storedAnswer());
+    if (twin) {
+      return twin.result;
+    }
+    throw error;
+  }
+}
+
+function perform(
+  run: Run,
+  actions: Actions,
+  userId: string | null,
+  request: Request,
+) {
+  refuseIf(!Object.hasOwn(actions, request.action) && 'notFound');
+  const action = actions[request.action] as AnyAction;
+  const key = createHash('sha256')
+    .update(
+      JSON.stringify([
+        userId,
+        request.action,
+        request.requestId,
+        request.input,
+      ]),
+    )
+    .digest('hex')
+    .slice(0, 24);
+  const call = { ...run, key };
+  return action.access === 'anyone'
+    ? action.run(call, checked(Joi.object(action.input), request.input))
+    : runAsUser(call, userId, action, request.input);
+}
+
+const bookingIdIn = (value: unknown) =>
+  (value as { bookingId?: unknown } | null | undefined)?.bookingId;
+
+/** Answers one request with a result or a refusal. Only a fault is thrown. */
+export async function dispatch(
+  run: Run,
+  actions: Actions,
+  userId: string | null,
+  raw: unknown,
+) {
+  const fields: Record<string, unknown> = { userId };
+  try {
+    const request = checked(envelope, raw);
+    fields.action = request.action;
+    fields.requestId = request.requestId;
+    const bookingId = bookingIdIn(request.input);
+    fields.bookingId = idField.validate(bookingId).error
+      ? undefined
+      : bookingId;
+    const result = (await perform(run, actions, userId, request)) ?? null;
+    fields.bookingId ??= bookingIdIn(result);
+    run.log.info('Action done', fields);
+    return { result };
+  } catch (error) {
+    if (error instanceof Refused) {
+      const { code, facts } = error.refusal;
+      if (code === 'settingMissing') {
+        run.log.error('Setting missing', { ...fields, ...facts });
+      } else {
+        run.log.info('Action refused', { ...fields, code });
+      }
+      return { refusal: error.refusal };
+    }
+    run.log.error('Action failed', { ...fields, error: String(error) });
+    if (error instanceof GatewayDown) {
+      return { refusal: new Refused('serviceDown').refusal };
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,22 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Mail } from '../gateways/mail';
+import type { Payments } from '../gateways/payments';
+import type { PushGateway } from '../gateways/push';
+import type { VehicleAccess } from '../gateways/vehicleAccess';
+import type { Database } from './database';
+import type { ReadSetting } from './settings';
+
+type Log = (message: string, fields: Record<string, unknown>) => void;
+
+/** Everything outside the server's own logic. The entry point hands it in. */
+export type Server = {
+  db: Database;
+  auth: Auth;
+  now(): number;
+  setting: ReadSetting;
+  log: { info: Log; error: Log };
+  payments: Payments;
+  vehicleAccess: VehicleAccess;
+  push: PushGateway;
+  mail: Mail;
+};

@@ -1,0 +1,33 @@
+import { Refused } from '@domain/refusal';
+
+export const secretNames = [
+  'HASH_KEY',
+  'PAYMENTS_KEY',
+  'PUSH_KEY',
+  'SMTP_URL',
+  'VEHICLE_ACCESS_KEY',
+] as const;
+
+export type SettingName =
+  | (typeof secretNames)[number]
+  | 'MAIL_FROM'
+  | 'MINIMUM_APP_VERSION'
+  | 'PAYMENTS_URL'
+  | 'PRIVACY_URL'
+  | 'PUSH_URL'
+  | 'SUPPORT_EMAIL'
+  | 'TERMS_URL'
+  | 'VEHICLE_ACCESS_URL';
+
+export type ReadSetting = (name: SettingName) => string;
+
+/** Reads on use, so a missing setting stops only what needs it, by name. */
+export const settingsFrom =
+  (values: Partial<Record<string, string>>): ReadSetting =>
+  name => {
+    const value = values[name]?.trim();
+    if (!value) {
+      throw new Refused('settingMissing', { name });
+    }
+    return value;
+  };

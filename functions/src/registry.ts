@@ -1,0 +1,56 @@
+import type { Collection } from '@domain/records';
+import { accountActions } from './account/actions';
+import { claimsActions } from './claims/actions';
+import { collectClaim } from './claims/collect';
+import type { Actions } from './core/action';
+import type { JobHandlers } from './core/jobs';
+import type { Run } from './core/run';
+import { handoverActions } from './handover/actions';
+import { hostingActions } from './hosting/actions';
+import { listingActions } from './listing/actions';
+import { messagesActions } from './messages/actions';
+import { mailNotice, pushNotice } from './notices/deliver';
+import { cardActions } from './payments/cards';
+import { releaseAttempt } from './payments/holds';
+import { takePaymentStep } from './payments/steps';
+import { photoActions } from './photos/actions';
+import { searchActions } from './search/actions';
+import { statusActions } from './status';
+import { supportActions } from './support/actions';
+import { runBookingTimers } from './trips/applyMove';
+import { bookActions } from './trips/book';
+import { extendActions } from './trips/extend';
+import { moveActions } from './trips/moveActions';
+import { watchUnlock } from './handover/commands';
+
+export const actions: Actions = {
+  ...accountActions,
+  ...bookActions,
+  ...cardActions,
+  ...claimsActions,
+  ...extendActions,
+  ...handoverActions,
+  ...hostingActions,
+  ...listingActions,
+  ...messagesActions,
+  ...moveActions,
+  ...photoActions,
+  ...searchActions,
+  ...statusActions,
+  ...supportActions,
+};
+
+export const jobHandlers: JobHandlers = {
+  bookingTimer: runBookingTimers,
+  collectClaim,
+  mail: mailNotice,
+  paymentStep: takePaymentStep,
+  push: pushNotice,
+  releaseAttempt,
+  watchUnlock,
+};
+
+/** What follows when the app creates a document. Triggers can repeat and reorder. */
+export const triggers: Partial<
+  Record<Collection, (run: Run, id: string) => Promise<unknown>>
+> = {};

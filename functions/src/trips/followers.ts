@@ -1,0 +1,19 @@
+import type { Booking } from '@domain/records/trips';
+import { followClaimPayments, keepLateClaim } from '../claims/followBooking';
+import type { Work } from '../core/run';
+import { keepCalendar } from './calendar';
+import { keepCounts } from './counts';
+
+type Follower = (
+  work: Work,
+  before: Booking | null,
+  after: Booking,
+) => Promise<void>;
+
+/** Each keeps one derived thing true, in the transaction that saves a booking. */
+export const followers: Follower[] = [
+  keepCalendar,
+  keepCounts,
+  keepLateClaim,
+  followClaimPayments,
+];
