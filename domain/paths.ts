@@ -6,7 +6,6 @@ export const paths = {
   evidence: (bookingId: string) => `trips/${bookingId}/evidence`,
   review: (bookingId: string) => `trips/${bookingId}/review`,
   claim: (claimId: string) => `claims/${claimId}`,
-  hosting: 'hosting',
   payouts: 'payouts',
   licence: 'licence',
   cards: 'cards',

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Point } from '@domain/geo';
+import type { PhotoPurpose } from '@domain/records/photos';
 
 type Unsubscribe = () => void;
 
@@ -68,6 +69,7 @@ export type Device = {
     pick(
       source: LocalPhoto['source'],
       most: number,
+      purpose: PhotoPurpose,
     ): Promise<LocalPhoto[] | DeviceProblem>;
     /** The file as base64, or null once the system has cleared it away. */
     read(uri: string): Promise<string | null>;

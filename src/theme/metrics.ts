@@ -23,6 +23,7 @@ export const typeScale = {
   total: face(22, 28, fonts.heavy),
   section: face(18, 24, fonts.bold),
   heading: face(16, 22, fonts.bold),
+  field: face(16, 23, fonts.regular),
   row: face(14, 20, fonts.semibold),
   body: face(14, 20, fonts.regular),
   meta: face(12, 17, fonts.regular),

@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+import { Gradient } from '../Gradient/Gradient';
+import { Column, Row } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+import {
+  BackButton,
+  OfflineBanner,
+  PageBody,
+  PageShell,
+  type PageProps,
+} from './parts';
+
+type Props = Omit<PageProps, 'root' | 'bare'> & {
+  /** Fills the header: one photo, or a pager of them. */
+  picture: ReactNode;
+  height?: number;
+  badge?: ReactNode;
+  subtitle?: string;
+};
+
+const BAR_HEIGHT = 56;
+
+/** A darkened photo with the title on it, which gives way to a green bar. */
+export function PhotoPage({
+  title,
+  subtitle,
+  badge,
+  picture,
+  height = 300,
+  actions,
+  ...body
+}: Props) {
+  const { top } = useSafeAreaInsets();
+  const styles = useStyles();
+  const [scrolledPast, setScrolledPast] = useState(false);
+  const header = (
+    <>
+      <View style={[styles.photo, { height: height + top }]}>
+        {picture}
+        <Gradient kind="darkTop" style={styles.darkTop} />
+        <Gradient kind="darkBottom" style={styles.darkBottom} />
+        <Column gap={4} align="flex-start" style={styles.caption}>
+          {badge}
+          <Text
+            role="heading"
+            variant="total"
+            colour="onBrand"
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text colour="onBrand" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+      </View>
+      <OfflineBanner />
+    </>
+  );
+  return (
+    <PageShell darkTop footer={body.footer}>
+      <Row
+        gap={4}
+        style={[
+          styles.bar,
+          scrolledPast && styles.solid,
+          { paddingTop: top, minHeight: top + BAR_HEIGHT },
+        ]}
+      >
+        <BackButton on="photo" />
+        <Text
+          aria-hidden
+          variant="heading"
+          colour="onBrand"
+          numberOfLines={1}
+          grow
+          style={styles.barTitle}
+        >
+          {scrolledPast ? title : ''}
+        </Text>
+        {actions}
+      </Row>
+      <PageBody
+        {...body}
+        above={header}
+        onScroll={offset => setScrolledPast(offset > height - 2.5 * BAR_HEIGHT)}
+      />
+    </PageShell>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  photo: { backgroundColor: palette.shade, overflow: 'hidden' },
+  darkTop: { bottom: '70%' },
+  darkBottom: { top: '52%' },
+  caption: {
+    position: 'absolute',
+    left: sizes.gutter,
+    right: 72,
+    bottom: 16,
+    pointerEvents: 'none',
+  },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingHorizontal: 12,
+    pointerEvents: 'box-none',
+  },
+  barTitle: { marginLeft: 4 },
+  solid: { backgroundColor: palette.brand, pointerEvents: 'auto' },
+}));

@@ -1,0 +1,141 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  View,
+} from 'react-native';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useOnline } from '@/store/hooks';
+import { sizes } from '@/theme/metrics';
+import { themedStyles, useScheme } from '@/theme/theme';
+import { IconButton, type IconButtonProps } from '../Button/IconButton';
+import { Icon } from '../Icon/Icon';
+import { Column, Row } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+
+export type PageProps = {
+  title: string;
+  /** A tab or the first screen of a stack, which has no way back. */
+  root?: boolean;
+  /** Icon buttons at the right of the header. */
+  actions?: ReactNode;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** For content that scrolls itself, such as a list: no padding, no scroll view. */
+  bare?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+};
+
+export function BackButton({ on }: Pick<IconButtonProps, 'on'>) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      on={on}
+      icon="chevron-back"
+      label={t('back')}
+      onPress={useNavigation().goBack}
+    />
+  );
+}
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return useOnline() ? null : (
+    <Row role="status" justify="center" style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={16} tone="waiting" />
+      <Text variant="metaStrong" tone="waiting">
+        {t('states.offlineBanner')}
+      </Text>
+    </Row>
+  );
+}
+
+type ShellProps = Pick<PageProps, 'footer' | 'children'> & {
+  darkTop?: boolean;
+};
+
+/** What every page shares: the status bar, room for the keyboard, the footer. */
+export function PageShell({ darkTop, footer, children }: ShellProps) {
+  const styles = useStyles();
+  const bottom = useBottomInset();
+  const isDark = useScheme() === 'dark' || darkTop;
+  return (
+    // Android no longer resizes an edge-to-edge window, so both systems pad.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {useIsFocused() && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
+      {children}
+      {footer && (
+        <Column
+          gap={10}
+          style={[styles.footer, { paddingBottom: bottom + 14 }]}
+        >
+          {footer}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+type BodyProps = Pick<
+  PageProps,
+  'bare' | 'footer' | 'scrollRef' | 'children'
+> & { above?: ReactNode; onScroll?(offset: number): void };
+
+export function PageBody({
+  bare,
+  footer,
+  scrollRef,
+  above,
+  onScroll,
+  children,
+}: BodyProps) {
+  const styles = useStyles();
+  const inset = useBottomInset();
+  const paddingBottom = 28 + (footer ? 0 : inset);
+  return bare ? (
+    <View style={styles.fill}>{children}</View>
+  ) : (
+    <ScrollView
+      ref={scrollRef}
+      tabIndex={0}
+      scrollEventThrottle={32}
+      onScroll={
+        onScroll && (event => onScroll(event.nativeEvent.contentOffset.y))
+      }
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={styles.scrolled}
+    >
+      {above}
+      <Column gap={20} style={[styles.content, { paddingBottom }]}>
+        {children}
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: sizes.gutter, paddingTop: 16 },
+  banner: {
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 8,
+    backgroundColor: palette.tones.waiting.fill,
+  },
+  footer: {
+    paddingHorizontal: sizes.gutter,
+    paddingTop: 14,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.page,
+  },
+}));

@@ -1,0 +1,103 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+} from 'react-native';
+import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, sizes } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+import { IconButton } from '../Button/IconButton';
+import { Column, Row } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+
+type Props = {
+  title: string;
+  onClose(): void;
+  /** Keeps its height while its content changes. */
+  tall?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** Open for as long as it is mounted. To open a second, mount it inside the first. */
+export function Sheet({ title, onClose, tall, footer, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const translateY = useSharedValue(320);
+  useEffect(() => {
+    translateY.set(withSpring(0, { duration: 250, dampingRatio: 1 }));
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.screen, { paddingTop: top + 24 }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            { paddingBottom: bottom, transform: [{ translateY }] },
+          ]}
+        >
+          <Row style={styles.header}>
+            <Text role="heading" variant="section" grow>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {footer && <Column style={styles.footer}>{footer}</Column>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  screen: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  tall: { flexGrow: 1 },
+  header: {
+    paddingLeft: sizes.gutter,
+    paddingRight: 10,
+    paddingTop: 14,
+    paddingBottom: 4,
+  },
+  body: {
+    paddingHorizontal: sizes.gutter,
+    paddingTop: 4,
+    paddingBottom: 20,
+    gap: 16,
+  },
+  footer: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 16 },
+}));

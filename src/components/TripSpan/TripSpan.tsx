@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Span } from '@domain/time';
+import { clockChange } from '@domain/zones';
+import { useFormat } from '@/hooks/useFormat';
+import { radius } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+import { Badge } from '../Badge/Badge';
+import { Callout } from '../Callout/Callout';
+import { Column, Row } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+
+/** A trip's start in green and its return in amber, in the car's zone. */
+export function TripSpan({ span, zone }: { span: Span; zone: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const change = clockChange(span, zone);
+  return (
+    <Column>
+      <Row gap={12}>
+        <Column gap={3} align="center" style={styles.rail}>
+          <View style={[styles.dot, styles.start]} />
+          <View style={styles.line} />
+          <View style={[styles.dot, styles.end]} />
+        </Column>
+        <Column gap={14} grow>
+          {(['start', 'end'] as const).map(edge => (
+            <Column key={edge} gap={0}>
+              <Text variant="capital" colour="muted">
+                {t(`times.${edge}`)}
+              </Text>
+              <Text variant="heading">{format.time(span[edge], zone)}</Text>
+            </Column>
+          ))}
+        </Column>
+        <View style={styles.length}>
+          <Badge label={format.duration(span.end - span.start)} />
+        </View>
+      </Row>
+      {change !== 0 && (
+        <Callout
+          tone="waiting"
+          icon="time-outline"
+          text={t(change > 0 ? 'times.clocksForward' : 'times.clocksBack', {
+            change: format.duration(Math.abs(change)),
+          })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  rail: { alignSelf: 'stretch', paddingVertical: 13 },
+  dot: { width: 12, height: 12, borderRadius: radius.round },
+  start: { backgroundColor: palette.brandText },
+  end: { backgroundColor: palette.amber },
+  line: { flex: 1, width: 2, backgroundColor: palette.line },
+  length: { maxWidth: '32%' },
+}));

@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findBestLanguageTag, getCountry } from 'react-native-localize';
+import { once } from 'es-toolkit';
+import { formatTime, languageOf, type TimeStyle } from '@domain/format';
+import { formatMoney } from '@domain/money';
+import { languages } from '@domain/records/people';
+import type { Refusal } from '@domain/refusal';
+import { DAY, HOUR, MINUTE } from '@domain/time';
+import { useAppSelector } from '@/store/hooks';
+
+export const KM_PER_MILE = 1.609344;
+
+const phone = once(() => ({
+  language: languageOf(findBestLanguageTag(languages)?.languageTag ?? ''),
+  // Some regions are numbers, such as 419 for Latin America.
+  country: /^[A-Z]{2}$/.exec(getCountry())?.[0],
+}));
+
+export const useLanguageChoice = () =>
+  useAppSelector(state => state.preferences.language) ?? phone().language;
+
+/** Money, times, distances and refusals, in the user's own form. */
+export function useFormat() {
+  const { t } = useTranslation(['common', 'refusals']);
+  const language = useLanguageChoice();
+  return useMemo(() => {
+    const { country } = phone();
+    const locale = [language, country].filter(Boolean).join('-');
+    const usesMiles = ['US', 'GB', 'LR', 'MM'].includes(country ?? '');
+    const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+    const number = (value: number) => numbers.format(value);
+    const money = (amount: number, currency: string) =>
+      formatMoney(amount, currency, locale);
+    const time = (at: number, zone: string, style: TimeStyle = 'moment') =>
+      formatTime(at, zone, style, locale);
+    return {
+      locale,
+      usesMiles,
+      number,
+      money,
+      time,
+      /** Rounds up to the minute: `1 d 2 h`, `45 min`. */
+      duration(length: number) {
+        const whole = Math.ceil(Math.max(length, 0) / MINUTE) * MINUTE;
+        const parts = [
+          ['units.days', Math.floor(whole / DAY)],
+          ['units.hours', Math.floor((whole % DAY) / HOUR)],
+          ['units.minutes', (whole % HOUR) / MINUTE],
+        ] as const;
+        const shown = parts.filter(([, count]) => count > 0);
+        return (shown.length > 0 ? shown : [parts[2]])
+          .map(([unit, count]) => t(unit, { count }))
+          .join(' ');
+      },
+      distance(km: number) {
+        const value = usesMiles ? km / KM_PER_MILE : km;
+        const amount = number(Math.abs(value) < 10 ? value : Math.round(value));
+        return t(usesMiles ? 'units.miles' : 'units.km', { amount });
+      },
+      /** The facts `amount` with `currency`, and `time` with `zone`, are formatted. */
+      refusal({ code, facts = {} }: Refusal): string {
+        const { amount, currency, zone, context } = facts;
+        const replace = {
+          ...facts,
+          ...(currency && { amount: money(Number(amount), String(currency)) }),
+          ...(zone && { time: time(Number(facts.time), String(zone)) }),
+        };
+        const general = t(`refusals:${code}`, { replace });
+        return context
+          ? t(`refusals:${code}_${context}`, general, { replace })
+          : general;
+      },
+    };
+  }, [language, t]);
+}

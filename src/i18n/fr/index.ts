@@ -1,0 +1,11 @@
+export { account } from './account';
+export { booking } from './booking';
+export { claims } from './claims';
+export { common } from './common';
+export { handover } from './handover';
+export { hosting } from './hosting';
+export { listing } from './listing';
+export { messages } from './messages';
+export { search } from './search';
+export { support } from './support';
+export { trips } from './trips';

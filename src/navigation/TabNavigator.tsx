@@ -1,0 +1,92 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/Icon/Icon';
+import { useRole } from '@/hooks/useMe';
+import { ProfileScreen } from '@/modules/account/screens/ProfileScreen';
+import { HostingScreen } from '@/modules/hosting/screens/HostingScreen';
+import { ThreadsScreen } from '@/modules/messages/screens/ThreadsScreen';
+import { HomeScreen } from '@/modules/search/screens/HomeScreen';
+import { TripsScreen } from '@/modules/trips/screens/TripsScreen';
+import { fonts, sizes } from '@/theme/metrics';
+import { usePalette } from '@/theme/theme';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const iconOf = (
+  name: 'car-sport' | 'key' | 'calendar' | 'chatbubbles' | 'person',
+) =>
+  function TabIcon({ focused }: { focused: boolean }) {
+    return (
+      <Icon
+        name={focused ? name : `${name}-outline`}
+        size={23}
+        colour={focused ? 'brandText' : 'muted'}
+      />
+    );
+  };
+
+const icons = {
+  Home: iconOf('car-sport'),
+  Hosting: iconOf('key'),
+  Trips: iconOf('calendar'),
+  Messages: iconOf('chatbubbles'),
+  Profile: iconOf('person'),
+};
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const [role] = useRole();
+  const animation = useReducedMotion() ? 'none' : 'shift';
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation,
+        tabBarIcon: icons[route.name],
+        tabBarActiveTintColor: palette.brandText,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontSize: 11,
+          lineHeight: 15,
+          fontFamily: fonts.semibold,
+        },
+        tabBarStyle: { height: sizes.tabBar + bottom },
+      })}
+    >
+      {role === 'renter' ? (
+        <Tabs.Screen
+          name="Home"
+          component={HomeScreen}
+          options={{ title: t('tabs.home') }}
+        />
+      ) : (
+        <Tabs.Screen
+          name="Hosting"
+          component={HostingScreen}
+          options={{ title: t('tabs.hosting') }}
+        />
+      )}
+      <Tabs.Screen
+        name="Trips"
+        component={TripsScreen}
+        options={{ title: t('tabs.trips') }}
+      />
+      <Tabs.Screen
+        name="Messages"
+        component={ThreadsScreen}
+        options={{ title: t('tabs.messages') }}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: t('tabs.profile') }}
+      />
+    </Tabs.Navigator>
+  );
+}

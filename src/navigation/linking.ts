@@ -1,0 +1,29 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { paths } from '@domain/paths';
+import type { Routes } from './routes';
+
+export const linkConfig: NonNullable<LinkingOptions<Routes>['config']> = {
+  // A link opens over the tabs, so that going back leads somewhere.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Home: '',
+        Hosting: 'hosting',
+        Trips: 'trips',
+        Messages: 'messages',
+        Profile: 'profile',
+      },
+    },
+    Car: paths.car(':vehicleId'),
+    Trip: paths.trip(':bookingId'),
+    Thread: paths.thread(':bookingId'),
+    Evidence: paths.evidence(':bookingId'),
+    Review: paths.review(':bookingId'),
+    Claim: paths.claim(':claimId'),
+    Payouts: paths.payouts,
+    Licence: paths.licence,
+    Cards: paths.cards,
+    Help: paths.help,
+  },
+};

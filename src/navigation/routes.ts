@@ -1,0 +1,91 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { Vehicle } from '@domain/records/cars';
+import type { SupportCase } from '@domain/records/support';
+
+type OnTrip = { bookingId: string };
+type OnCar = { vehicleId: string };
+
+export type TabRoutes = {
+  Home: undefined;
+  Hosting: undefined;
+  Trips: undefined;
+  Messages: undefined;
+  Profile: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // account
+  SignIn: undefined;
+  Licence: undefined;
+  Person: { userId: string };
+  DeleteAccount: undefined;
+
+  // search
+  PlaceSearch: undefined;
+  CarMap: undefined;
+  Favourites: undefined;
+
+  // booking
+  /** Sets the times being searched for; with a car, against its calendar. */
+  TripTimes: Partial<OnCar> | undefined;
+  /** `preview` shows a host their unpublished listing as renters would see it. */
+  Car: OnCar & { preview?: Vehicle };
+  Checkout: OnCar;
+  Cards: undefined;
+
+  // trips
+  Trip: OnTrip;
+  TripRecord: OnTrip;
+
+  // handover
+  CheckIn: OnTrip;
+  ActiveTrip: OnTrip;
+  CheckOut: OnTrip;
+
+  // messages
+  Thread: OnTrip;
+  Review: OnTrip;
+  Inbox: undefined;
+  NoticeSettings: undefined;
+
+  // listing
+  ListingEditor: { vehicleId?: string; copyOf?: string } | undefined;
+  CarSchedule: OnCar;
+  Fleet: undefined;
+
+  // hosting
+  Earnings: undefined;
+  Payouts: undefined;
+  Payout: { payoutId: string };
+
+  // claims
+  Evidence: OnTrip;
+  Claim: { claimId: string };
+  Condition: OnCar;
+
+  // support
+  Help: undefined;
+  AskSupport: Partial<OnTrip> | undefined;
+  Report: NonNullable<SupportCase['subject']>;
+  Desk: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+/** The screens that one module adds to the stack. */
+export type Screens = {
+  [Name in keyof Routes]?: ComponentType<ScreenProps<Name>>;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '@domain/records/people';
+
+export type Preferences = {
+  theme: 'system' | 'light' | 'dark';
+  /** Null follows the phone. */
+  language: Language | null;
+  welcomed: boolean;
+};
+
+const initialState: Preferences = {
+  theme: 'system',
+  language: null,
+  welcomed: false,
+};
+
+/** Choices that belong to the phone, and so outlast a sign-out. */
+export const preferences = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    chosen: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});

@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { SECOND } from '@domain/time';
+
+type Session = {
+  /** Undefined until Firebase has looked for a saved sign-in. */
+  userId?: string | null;
+  online: boolean;
+  /** How far the server's clock is ahead of the phone's. */
+  clockSkew: number;
+};
+
+const initialState: Session = { online: true, clockSkew: 0 };
+
+export const session = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    userChanged(state, { payload }: PayloadAction<string | null>) {
+      state.userId = payload;
+    },
+    networkChanged(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload;
+    },
+    clockCompared(state, { payload }: PayloadAction<number>) {
+      // Smaller differences are network delay, and not worth a render.
+      if (Math.abs(payload - state.clockSkew) > 5 * SECOND) {
+        state.clockSkew = payload;
+      }
+    },
+  },
+});
