@@ -1,32 +1,19 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { connectAuthEmulator, getReactNativePersistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { getReactNativePersistence } from 'firebase/auth';
 import { deviceKeys } from '@/config/environment';
 import { createDevice } from '@/device/native/createDevice';
-import { openBackend } from '@/services/backend.service';
 import { App } from '../../App';
-import { name, version } from '../../app.json';
-
-const projectId = 'demo-kerbkey';
+import { name } from '../../app.json';
+import { emulatedBackend } from '../emulatedBackend';
+import { DEV_PORT, portsFrom } from '../stack/addresses';
 
 const device = createDevice({ ...deviceKeys, sentryDsn: undefined });
-const backend = openBackend(
-  {
-    firebase: { apiKey: 'dev', projectId, appId: 'dev' },
-    functionsUrl: `http://localhost:4703/${projectId}/us-central1`,
-    cardTokens: {
-      url: 'http://localhost:4700/stand-ins/payments/tokens',
-      key: 'dev',
-    },
-    linkPrefixes: ['kerbkey://'],
-    appVersion: version,
-  },
+const backend = emulatedBackend(
+  portsFrom(DEV_PORT),
   getReactNativePersistence(AsyncStorage),
 );
-connectAuthEmulator(backend.auth, 'http://localhost:4701');
-connectFirestoreEmulator(backend.db, 'localhost', 4702);
 
 const Root = () => <App device={device} backend={backend} />;
 

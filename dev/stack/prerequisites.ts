@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import which from 'which';
+import { HOST, type Ports } from './addresses';
+
+/** Something the developer can put right. It is printed as one line. */
+export class SetUpProblem extends Error {}
+
+export function exitWith(error: unknown) {
+  console.error(error instanceof SetUpProblem ? error.message : error);
+  process.exit(1);
+}
+
+function findProgram(names: string[], advice: string) {
+  const found = names
+    .map(name => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+  if (!found) {
+    throw new SetUpProblem(advice);
+  }
+  return found;
+}
+
+export const findChromium = () =>
+  findProgram(
+    process.env.CHROMIUM
+      ? [process.env.CHROMIUM]
+      : ['chromium', 'chromium-browser', 'google-chrome'],
+    'Chromium is not on PATH. Install it, or set CHROMIUM to its path.',
+  );
+
+async function requireFreePort(port: number) {
+  const probe = createServer().listen(port, HOST);
+  await once(probe, 'listening').catch(() => {
+    throw new SetUpProblem(
+      `Port ${port} is taken. Stop what uses it, or move Kerbkey with KERBKEY_PORT (the app) or KERBKEY_TEST_PORT (tests).`,
+    );
+  });
+  await once(probe.close(), 'close');
+}
+
+export async function checkPrerequisites(ports: Ports) {
+  findProgram(
+    ['firebase'],
+    'The Firebase CLI is not on PATH. Install it: npm install -g firebase-tools',
+  );
+  findProgram(
+    ['java'],
+    'Java is not on PATH. Install a JDK: the Firestore emulator runs on it.',
+  );
+  for (const port of Object.values(ports)) {
+    await requireFreePort(port);
+  }
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { memoize } from 'es-toolkit';
+import sharp from 'sharp';
+import type { Photo } from '@domain/records/photos';
+import { storePhoto } from '@server/photos/photoStore';
+import { resizePhoto } from '@server/photos/resize';
+import type { Stage } from './stage';
+
+const BLANK = '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>';
+
+export const rasterise = (svg: string) =>
+  sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
+
+const filesOf = memoize(async (svg: string) =>
+  resizePhoto(await rasterise(svg)),
+);
+
+/** Stores a drawing as an upload would, but resizes each drawing only once. */
+export async function addPicture(
+  { server, pictures }: Stage,
+  svg: string,
+  origin: Pick<Photo, 'ownerId' | 'purpose'> & Partial<Photo>,
+  viewerIds = [origin.ownerId],
+) {
+  const files = await filesOf(pictures === 'drawn' ? svg : BLANK);
+  const photo: Photo = {
+    id: randomUUID(),
+    bookingId: null,
+    source: 'camera',
+    createdAt: server.now(),
+    ...origin,
+  };
+  await server.db.transact(async tx => storePhoto(tx, photo, viewerIds, files));
+  return photo.id;
+}

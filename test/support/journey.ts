@@ -1,0 +1,88 @@
+import { test as base, expect } from '@playwright/test';
+import { pageUrl } from '@dev/stack/addresses';
+import { remoteStage } from '@dev/world/remoteStage';
+import { createWorld } from '@dev/world/world';
+import { testPorts } from '../ports';
+import { phoneContext } from './chromium';
+
+export { expect };
+
+/** Changes the pretend phone: its network, permissions or place. */
+export const setPhone = (page, change) =>
+  page.evaluate(each => window.setPhone(each), change);
+
+/** Taps the button of that name. Screens under the top one are hidden, so never match. */
+export const tap = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: typeof name === 'string' }).click();
+
+export const shown = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+export const test = base.extend({
+  // Each worker has a stack to itself, because a journey moves its clock.
+  stack: [
+    async ({}, provide, { parallelIndex }) => {
+      const ports = testPorts(parallelIndex);
+      const world = createWorld(remoteStage(ports));
+      await provide({ world, url: pageUrl(ports) });
+      await world.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  world: async ({ stack }, provide) => {
+    await stack.world.reset();
+    await provide(stack.world);
+  },
+
+  /** Opens the app on a new phone, signed in as that person if one is given. */
+  open: async ({ browser, stack, world, deviceScaleFactor }, provide) => {
+    const contexts = [];
+    const errors = [];
+    await provide(
+      async (
+        person,
+        path = '',
+        { phone = {}, expectedErrors = null, ...options } = {},
+      ) => {
+        const signInToken =
+          person && (await world.server.auth.createCustomToken(person.id));
+        const value = JSON.stringify({
+          notifications: 'denied',
+          signInToken,
+          ...phone,
+        });
+        const context = await browser.newContext({
+          ...phoneContext,
+          deviceScaleFactor,
+          baseURL: stack.url,
+          storageState: {
+            cookies: [],
+            origins: [
+              {
+                origin: stack.url,
+                localStorage: [{ name: 'dev.phone', value }],
+              },
+            ],
+          },
+          ...options,
+        });
+        contexts.push(context);
+        const page = await context.newPage();
+        const note = text => expectedErrors?.test(text) || errors.push(text);
+        page.on(
+          'console',
+          line =>
+            line.type() === 'error' &&
+            note(`${line.text()} ${line.location().url}`),
+        );
+        page.on('pageerror', error => note(error.stack));
+        await page.goto(`/${path}`);
+        return page;
+      },
+    );
+    const seen = [...errors];
+    await Promise.all(contexts.map(context => context.close()));
+    expect(seen, 'errors in the browser console').toEqual([]);
+  },
+});

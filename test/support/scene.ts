@@ -1,0 +1,73 @@
+import axe from 'axe-core';
+import { expect, test } from './journey';
+
+const themes = ['light', 'dark'];
+
+async function settle(page) {
+  await page.evaluate(async () => {
+    const frame = () => new Promise(requestAnimationFrame);
+    await frame();
+    await document.fonts.ready;
+    await frame();
+  });
+}
+
+async function photograph(page, name, { tall }) {
+  const usual = page.viewportSize();
+  const sizes = {
+    light: { width: usual.width, height: tall ?? usual.height },
+    dark: { width: 430, height: tall ?? 932 },
+    small: { width: 320, height: tall ?? 568 },
+  };
+  for (const [variant, size] of Object.entries(sizes)) {
+    await page.emulateMedia({
+      colorScheme: variant === 'dark' ? 'dark' : 'light',
+    });
+    await page.setViewportSize(size);
+    await settle(page);
+    // Pictures arrive over the network, and a list lays itself out twice.
+    await page.waitForTimeout(variant === 'light' ? 700 : 200);
+    await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
+  }
+  await page.setViewportSize(usual);
+}
+
+async function audit(page, name) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
+  for (const colorScheme of themes) {
+    await page.emulateMedia({ colorScheme });
+    await settle(page);
+    const { violations } = await page.evaluate(
+      // A theme changes colours alone, so the second pass checks those.
+      only => window.axe.run({ resultTypes: ['violations'], ...only }),
+      colorScheme === 'dark' ? { runOnly: ['color-contrast'] } : {},
+    );
+    const serious = violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .flatMap(({ id, nodes }) =>
+        nodes.map(
+          node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
+        ),
+      );
+    expect.soft(serious, `${name}, ${colorScheme}`).toEqual([]);
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/**
+ * Walks through screens and calls `show(page, name)` at each state. `npm run
+ * screenshots` photographs it there, and `npm test` has axe-core audit it.
+ */
+export function scene(title, walk) {
+  test(`accessibility: ${title}`, ({ world, open }, { project }) =>
+    walk({
+      world,
+      open,
+      show: (page, name, options = {}) =>
+        project.name === 'screenshots'
+          ? photograph(page, name, options)
+          : audit(page, name),
+    }));
+}
