@@ -3,6 +3,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { formatTime } from '@domain/format';
 import { radius, sizes, typeScale } from '@/theme/metrics';
 import { themedStyles, usePalette, useScheme } from '@/theme/theme';
 import type { TimePickerProps } from '../device';
@@ -19,11 +20,7 @@ function toQuarter(date: Date) {
 }
 
 const spell = (minute: number, locale: string) =>
-  new Intl.DateTimeFormat(locale, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  }).format(toDate(minute));
+  formatTime(toDate(minute).getTime(), 'UTC', 'clock', locale);
 
 export function TimePicker({
   label,
