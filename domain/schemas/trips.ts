@@ -1,0 +1,4 @@
+import Joi from 'joi';
+import { noteField } from './fields';
+
+export const declineSchema = Joi.object({ note: noteField.allow('') });

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { declineSchema } from '@domain/schemas/trips';
+import { toast } from '@/helpers/toast';
+import { useAction } from '@/hooks/useAction';
+import { useJoiForm } from '@/hooks/useJoiForm';
+import { FormTextField } from '../Field/TextField';
+import { ConfirmSheet } from '../Sheet/ConfirmSheet';
+
+type Props = { bookingId: string; onClose(): void };
+
+export function DeclineSheet({ bookingId, onClose }: Props) {
+  const { t } = useTranslation('trips');
+  const { control, handleSubmit } = useJoiForm<{ note: string }>(
+    declineSchema,
+    { note: '' },
+  );
+  const declining = useAction('trip.decline');
+  const decline = handleSubmit(async ({ note }) => {
+    if ((await declining.run({ bookingId, note })).ok) {
+      onClose();
+      toast(t('request.declined'));
+    }
+  });
+  return (
+    <ConfirmSheet
+      title={t('request.declineTitle')}
+      text={t('request.declineText')}
+      confirm={{
+        kind: 'danger',
+        label: t('request.declineConfirm'),
+        busy: declining.busy,
+        onPress: decline,
+      }}
+      dismissLabel={t('request.keep')}
+      refusal={declining.refusal}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('request.note')}
+        multiline
+      />
+    </ConfirmSheet>
+  );
+}
