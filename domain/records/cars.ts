@@ -25,8 +25,11 @@ export type WeeklyUse = {
   to: number;
 };
 
+/** The part of a car's schedule that repeats. */
+export type Routine = { weeklyUse: WeeklyUse[]; turnaroundMinutes: number };
+
 /** What a host says of a car that anyone may read. */
-type PublicTerms = {
+type PublicTerms = Routine & {
   make: string;
   model: string;
   year: number;
@@ -46,8 +49,6 @@ type PublicTerms = {
   deliveryRadiusKm: number;
   deliveryFee: number;
   accessMethod: (typeof accessMethods)[number];
-  weeklyUse: WeeklyUse[];
-  turnaroundMinutes: number;
 };
 
 type PrivateTerms = Point & {
@@ -100,4 +101,6 @@ export type Block = Span & {
   vehicleId: string;
   hostId: string;
   reason: 'host' | 'booking';
+  /** On blocks that the host made; one left by their cancellation lacks it. */
+  editable?: true;
 };

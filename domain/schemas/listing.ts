@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { limits } from '../limits';
+import type { BlockPlan } from '../listing/blockPlan';
 import { isCurrency } from '../money';
 import {
   accessMethods,
@@ -8,6 +9,7 @@ import {
   vehicleTypes,
   type ListingTerms,
 } from '../records/cars';
+import { addDays } from '../zones';
 import {
   amountField,
   idField,
@@ -21,6 +23,35 @@ const whole = (least: number, most: number) =>
   Joi.number().integer().min(least).max(most);
 const quarterOfDay = whole(0, 24 * 60 - 15).multiple(15);
 const price = amountField.max(limits.price);
+
+const calendarDay = Joi.string()
+  .pattern(/^2\d{3}-\d\d-\d\d$/)
+  // 30 February would roll over into March.
+  .custom((day: string, helpers) =>
+    addDays(day, 0) === day ? day : helpers.error('any.invalid'),
+  );
+
+export const blockPlanSchema = Joi.object<BlockPlan>({
+  first: calendarDay,
+  last: calendarDay,
+  hours: Joi.object({ from: quarterOfDay, to: quarterOfDay }).allow(null),
+});
+
+/** Devices show their code in groups, and people type it so. */
+export const pairingCodeField = name.replace(/[\s-]/g, '');
+
+export const routineFields = {
+  weeklyUse: Joi.array()
+    .items(
+      Joi.object({
+        weekdays: Joi.array().items(whole(0, 6)).unique().min(1),
+        from: quarterOfDay,
+        to: quarterOfDay,
+      }).optional(),
+    )
+    .max(14),
+  turnaroundMinutes: whole(0, 24 * 60).multiple(15),
+};
 
 const listingFields = {
   make: name,
@@ -54,16 +85,7 @@ const listingFields = {
   lockboxCode: lineField
     .max(20)
     .when('accessMethod', { is: 'connected', then: Joi.allow(null) }),
-  weeklyUse: Joi.array()
-    .items(
-      Joi.object({
-        weekdays: Joi.array().items(whole(0, 6)).unique().min(1),
-        from: quarterOfDay,
-        to: quarterOfDay,
-      }).optional(),
-    )
-    .max(14),
-  turnaroundMinutes: whole(0, 24 * 60).multiple(15),
+  ...routineFields,
 };
 
 export const listingSchema = Joi.object<ListingTerms>(listingFields);
