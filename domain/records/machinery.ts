@@ -5,6 +5,7 @@ export type JobKind =
   | 'paymentStep'
   | 'push'
   | 'releaseAttempt'
+  | 'syncInstallation'
   | 'watchUnlock';
 
 /** Work that is owed: now for the outbox, later for a deadline. */

@@ -39,7 +39,11 @@ export type Notice = {
   createdAt: number;
 };
 
+/** One copy of the app, under its random token, and who last signed in on it. */
+type Installation = { id: string; userId: string; signedIn: boolean };
+
 export type MessageRecords = {
+  installations: Installation;
   messages: Message;
   reviews: Review;
   notices: Notice;

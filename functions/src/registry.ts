@@ -10,6 +10,7 @@ import { hostingActions } from './hosting/actions';
 import { listingActions } from './listing/actions';
 import { messagesActions } from './messages/actions';
 import { mailNotice, pushNotice } from './notices/deliver';
+import { syncInstallation } from './notices/installations';
 import { cardActions } from './payments/cards';
 import { releaseAttempt } from './payments/holds';
 import { takePaymentStep } from './payments/steps';
@@ -47,6 +48,7 @@ export const jobHandlers: JobHandlers = {
   paymentStep: takePaymentStep,
   push: pushNotice,
   releaseAttempt,
+  syncInstallation,
   watchUnlock,
 };
 

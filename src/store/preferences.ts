@@ -6,12 +6,15 @@ export type Preferences = {
   /** Null follows the phone. */
   language: Language | null;
   welcomed: boolean;
+  /** The random token by which the push gateway knows this copy of the app. */
+  installationId: string | null;
 };
 
 const initialState: Preferences = {
   theme: 'system',
   language: null,
   welcomed: false,
+  installationId: null,
 };
 
 /** Choices that belong to the phone, and so outlast a sign-out. */

@@ -1,3 +1,4 @@
 import type { Screens } from '@/navigation/routes';
+import { ReviewScreen } from './screens/ReviewScreen';
 
-export const messagesScreens: Screens = {};
+export const messagesScreens: Screens = { Review: ReviewScreen };

@@ -1,0 +1,44 @@
+import type { Job } from '@domain/records/machinery';
+import { idField } from '@domain/schemas/fields';
+import type { Actions } from '../core/action';
+import type { Run } from '../core/run';
+
+export const installationActions: Actions<
+  'installation.register' | 'installation.forget'
+> = {
+  'installation.register': {
+    access: 'account',
+    input: { token: idField },
+    run: ({ transact, user }, { token }) =>
+      transact(async work => {
+        work.set('installations', {
+          id: token,
+          userId: user.id,
+          signedIn: true,
+        });
+        work.owe('syncInstallation', token);
+      }),
+  },
+
+  'installation.forget': {
+    access: 'account',
+    input: { token: idField },
+    run: ({ transact, user }, { token }) =>
+      transact(async work => {
+        if ((await work.get('installations', token))?.userId === user.id) {
+          work.update('installations', token, { signedIn: false });
+          work.owe('syncInstallation', token);
+        }
+      }),
+  },
+};
+
+/** A job, so that a sign-out while the gateway is down still ends the pushes. */
+export async function syncInstallation({ db, push }: Run, { subjectId }: Job) {
+  const found = await db.get('installations', subjectId);
+  if (found?.signedIn) {
+    await push.registerDevice(found.id, found.userId);
+  } else if (found) {
+    await push.forgetDevice(found.id, found.userId);
+  }
+}
