@@ -1,6 +1,7 @@
 export type JobKind =
   | 'bookingTimer'
   | 'collectClaim'
+  | 'forgetCard'
   | 'mail'
   | 'paymentStep'
   | 'push'

@@ -11,7 +11,7 @@ import { listingActions } from './listing/actions';
 import { messagesActions } from './messages/actions';
 import { mailNotice, pushNotice } from './notices/deliver';
 import { syncInstallation } from './notices/installations';
-import { cardActions } from './payments/cards';
+import { cardActions, forgetCard } from './payments/cards';
 import { releaseAttempt } from './payments/holds';
 import { takePaymentStep } from './payments/steps';
 import { photoActions } from './photos/actions';
@@ -44,6 +44,7 @@ export const actions: Actions = {
 export const jobHandlers: JobHandlers = {
   bookingTimer: runBookingTimers,
   collectClaim,
+  forgetCard,
   mail: mailNotice,
   paymentStep: takePaymentStep,
   push: pushNotice,

@@ -1,0 +1,31 @@
+import { query } from './query';
+
+export const anUnfinishedTripOf = (renterId: string) =>
+  query('bookings', {
+    where: [
+      ['renterId', '==', renterId],
+      ['status', 'in', ['requested', 'confirmed', 'active']],
+    ],
+    limit: 1,
+  });
+
+/** The renter's latest trip, completed since then, that its host may claim on. */
+export const lastClaimableTripOf = (renterId: string, since: number) =>
+  query('bookings', {
+    where: [
+      ['renterId', '==', renterId],
+      ['awaitsHostReview', '==', true],
+      ['completedAt', '>=', since],
+    ],
+    orderBy: [['completedAt', 'desc']],
+    limit: 1,
+  });
+
+export const anOpenClaimAgainst = (renterId: string) =>
+  query('claims', {
+    where: [
+      ['renterId', '==', renterId],
+      ['status', '==', 'open'],
+    ],
+    limit: 1,
+  });
