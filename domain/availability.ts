@@ -1,7 +1,14 @@
 import { policy } from './policy';
 import type { Vehicle } from './records/cars';
-import { overlaps, type Span } from './time';
-import { addDays, dayOf, fromWallTime, weekdayOf } from './zones';
+import { HOUR, overlaps, type Span } from './time';
+import {
+  addDays,
+  dayOf,
+  dayRange,
+  fromWallTime,
+  weekdayOf,
+  type Day,
+} from './zones';
 
 export type Schedule = Pick<
   Vehicle,
@@ -59,3 +66,35 @@ export function busySpans(car: Schedule, within: Span, now: number): Span[] {
 
 export const isFree = (car: Schedule, span: Span, now: number) =>
   busySpans(car, span, now).length === 0;
+
+/** What is taken of the rest of one local day, with touching spans joined. */
+export function busyOnDay(car: Schedule, day: Day, now: number): Span[] {
+  const { start, end } = dayRange(day, car.timezone);
+  const joined: Span[] = [];
+  for (const span of busySpans(car, { start, end }, now)) {
+    const last = joined[joined.length - 1];
+    const until = Math.min(span.end, end);
+    if (last && span.start <= last.end) {
+      last.end = Math.max(last.end, until);
+    } else {
+      joined.push({ start: Math.max(span.start, start), end: until });
+    }
+  }
+  return joined.filter(span => span.end > now);
+}
+
+export type DayLoad = 'free' | 'partly' | 'full';
+
+/** A day is full when no free hour, the shortest trip, is left in it. */
+export function dayLoad(car: Schedule, day: Day, now: number): DayLoad {
+  const busy = busyOnDay(car, day, now);
+  if (busy.length === 0) {
+    return 'free';
+  }
+  const { start, end } = dayRange(day, car.timezone);
+  const from = Math.max(start, now);
+  const hasFreeHour = [...busy, { start: end }].some(
+    (next, index) => next.start - (busy[index - 1]?.end ?? from) >= HOUR,
+  );
+  return hasFreeHour ? 'partly' : 'full';
+}

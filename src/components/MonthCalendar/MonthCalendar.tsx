@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { createContext, useContext, useState } from 'react';
 import { range } from 'es-toolkit';
+import type { DayLoad } from '@domain/availability';
 import { DAY } from '@domain/time';
 import { addDays, type Day } from '@domain/zones';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,7 +21,7 @@ type Props = {
   /** Drawn as a mint band from a green start to an amber return. */
   chosen?: { first: Day; last: Day };
   /** How much of a day is taken. */
-  loadOf?(day: Day): 'free' | 'partly' | 'full';
+  loadOf?(day: Day): DayLoad;
   onPressDay(day: Day): void;
 };
 
