@@ -177,9 +177,15 @@ service cloud.firestore {
       allow create: if isUser(incoming().senderId)
         && hasExactly(incoming(), ['id', 'bookingId', 'senderId', 'text', 'sentAt'])
         && incoming().id == id
+        && areIds([id], 1, 1)
         && mayWriteIn(stored('bookings', incoming().bookingId))
         && isText(incoming().text, 1, 2000)
         && incoming().sentAt == request.time;
+    }
+    match /threads/{id} {
+      allow get: if isAbsent();
+      // Only parties are ever in `unreadBy`, but a query by it must be told so.
+      allow read: if isAmong(resource.data.partyIds) || isAmong(resource.data.unreadBy);
     }
     match /reviews/{id} {
       function suits(trip) {

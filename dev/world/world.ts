@@ -5,6 +5,7 @@ import { addCar } from './cars';
 import { addPerson, callerFor, verifyLicence } from './people';
 import { addPicture } from './pictures';
 import type { Stage } from './stage';
+import { message, review } from './talk';
 import { book, checkIn, checkOut, inspect, plan, trip } from './trips';
 
 export type World = ReturnType<typeof createWorld>;
@@ -45,5 +46,7 @@ export function createWorld(stage: Stage) {
     checkIn: on(checkIn),
     checkOut: on(checkOut),
     trip: on(trip),
+    message: on(message),
+    review: on(review),
   };
 }

@@ -6,6 +6,7 @@ export type JobKind =
   | 'paymentStep'
   | 'push'
   | 'releaseAttempt'
+  | 'reviewTimer'
   | 'syncInstallation'
   | 'watchUnlock';
 

@@ -1,6 +1,6 @@
 import type { NoticeKind } from '../notices';
 import type { NoticeFacts } from '../notices/row';
-import type { Party } from './trips';
+import type { Booking, Party } from './trips';
 
 export type Message = {
   id: string;
@@ -9,6 +9,31 @@ export type Message = {
   text: string;
   sentAt: number;
 };
+
+export type Stamp = Pick<Message, 'id' | 'sentAt'>;
+
+type ThreadSide = {
+  /** The latest messages that this party has yet to read. */
+  unread: Stamp[];
+  readUpTo: number;
+  /** The thread's one notice in this party's inbox. */
+  noticeId: string | null;
+};
+
+/** The server's summary of a booking's messages, under the booking's id. */
+export type Thread = Record<Party, ThreadSide> &
+  Pick<Booking, 'id' | 'renterId' | 'hostId' | 'start' | 'timezone'> & {
+    partyIds: string[];
+    carName: string;
+    photoUrl: string;
+    /** Its text is cut short. */
+    last: Omit<Message, 'bookingId'> | null;
+    activeAt: number;
+    unreadBy: string[];
+  };
+
+/** A user's latest messages in any thread, under their id, for the rate limit. */
+type SendingLog = { id: string; recent: Stamp[] };
 
 /** One per side, with the id `{bookingId}_{side}`. */
 export type Review = {
@@ -45,6 +70,8 @@ type Installation = { id: string; userId: string; signedIn: boolean };
 export type MessageRecords = {
   installations: Installation;
   messages: Message;
+  threads: Thread;
+  sendingLogs: SendingLog;
   reviews: Review;
   notices: Notice;
 };

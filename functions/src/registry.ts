@@ -9,12 +9,14 @@ import { handoverActions } from './handover/actions';
 import { hostingActions } from './hosting/actions';
 import { listingActions } from './listing/actions';
 import { messagesActions } from './messages/actions';
+import { followMessage } from './messages/threads';
 import { mailNotice, pushNotice } from './notices/deliver';
 import { syncInstallation } from './notices/installations';
 import { cardActions, forgetCard } from './payments/cards';
 import { releaseAttempt } from './payments/holds';
 import { takePaymentStep } from './payments/steps';
 import { photoActions } from './photos/actions';
+import { followReview, runReviewTimer } from './reviews/publish';
 import { searchActions } from './search/actions';
 import { statusActions } from './status';
 import { supportActions } from './support/actions';
@@ -49,6 +51,7 @@ export const jobHandlers: JobHandlers = {
   paymentStep: takePaymentStep,
   push: pushNotice,
   releaseAttempt,
+  reviewTimer: runReviewTimer,
   syncInstallation,
   watchUnlock,
 };
@@ -56,4 +59,4 @@ export const jobHandlers: JobHandlers = {
 /** What follows when the app creates a document. Triggers can repeat and reorder. */
 export const triggers: Partial<
   Record<Collection, (run: Run, id: string) => Promise<unknown>>
-> = {};
+> = { messages: followMessage, reviews: followReview };

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { noticeRows, type NoticeKind } from '@domain/notices';
 import type { NoticeFacts } from '@domain/notices/row';
+import { wantsPush } from '@domain/notices/wantsPush';
 import type { Work } from '../core/run';
 
-/** Puts a notice in a user's inbox, and owes its push and its mail. */
+/** Puts a notice in a user's inbox, and owes its push and its mail. Gives its id. */
 export async function tell(
   work: Work,
   userId: string,
@@ -13,7 +14,7 @@ export async function tell(
 ) {
   const user = await work.get('users', userId);
   if (!user) {
-    return;
+    return null;
   }
   const id = randomUUID();
   work.set('notices', {
@@ -26,12 +27,11 @@ export async function tell(
     createdAt: work.now,
   });
 
-  const { topic, urgent } = noticeRows[kind];
-  const { pushMessages, pushTrips, mailUrgent } = user.noticeSettings;
-  if (topic === 'message' ? pushMessages : pushTrips) {
+  if (wantsPush(user.noticeSettings, kind)) {
     work.owe('push', id);
   }
-  if (urgent && mailUrgent && user.email) {
+  if (noticeRows[kind].urgent && user.noticeSettings.mailUrgent && user.email) {
     work.owe('mail', id);
   }
+  return id;
 }

@@ -1,6 +1,8 @@
 import type { Booking } from '@domain/records/trips';
 import { followClaimPayments, keepLateClaim } from '../claims/followBooking';
 import type { Work } from '../core/run';
+import { openThread } from '../messages/threads';
+import { startReviewTimer } from '../reviews/publish';
 import { keepCalendar } from './calendar';
 import { keepCounts } from './counts';
 
@@ -16,4 +18,6 @@ export const followers: Follower[] = [
   keepCounts,
   keepLateClaim,
   followClaimPayments,
+  openThread,
+  startReviewTimer,
 ];
