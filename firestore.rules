@@ -151,6 +151,10 @@ service cloud.firestore {
       allow get: if isAbsent();
       allow read: if isAmong(resource.data.partyIds) || isSupport();
     }
+    // A renter gets the marks of their own trip from a function.
+    match /damageMarks/{id} {
+      allow read: if isUser(resource.data.hostId) || isSupport();
+    }
 
     // Money
 

@@ -14,6 +14,7 @@ export const limits = {
   listingPhotos: 20,
   inspectionPhotos: 12,
   claimPhotos: 8,
+  damageMarks: 30,
   houseRules: 12,
   carsPerHost: 50,
   blocksPerCar: 200,

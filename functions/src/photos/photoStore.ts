@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   photoFileId,
   publicPurposes,
@@ -32,6 +33,35 @@ export function deletePhoto(tx: Transaction, photoUrl: string) {
   for (const size of photoSizes) {
     tx.delete('photoFiles', photoFileId(photoUrl, size));
   }
+}
+
+/** One size as base64, whoever may view it: the caller decides that. */
+export const readPhoto = async (
+  reader: Reader,
+  photoUrl: string,
+  size: PhotoSize,
+) => (await reader.get('photoFiles', photoFileId(photoUrl, size)))?.jpegBase64;
+
+/** Makes a copy for one user alone, apart from any trip. Null if it has gone. */
+export async function copyPhoto(
+  tx: Transaction,
+  photoUrl: string,
+  ownerId: string,
+) {
+  const [photo, small, large] = await Promise.all([
+    tx.get('photos', photoUrl),
+    readPhoto(tx, photoUrl, 'small'),
+    readPhoto(tx, photoUrl, 'large'),
+  ]);
+  if (!photo || !small || !large) {
+    return null;
+  }
+  const id = randomUUID();
+  storePhoto(tx, { ...photo, id, ownerId, bookingId: null }, [ownerId], {
+    small: Buffer.from(small, 'base64'),
+    large: Buffer.from(large, 'base64'),
+  });
+  return id;
 }
 
 export async function readPublicPhoto(reader: Reader, fileId: string) {
