@@ -29,3 +29,18 @@ export const anOpenClaimAgainst = (renterId: string) =>
     ],
     limit: 1,
   });
+
+export const latestBookingFor = (
+  renterId: string,
+  vehicleId: string,
+  start: number,
+) =>
+  query('bookings', {
+    where: [
+      ['renterId', '==', renterId],
+      ['vehicleId', '==', vehicleId],
+      ['start', '==', start],
+    ],
+    orderBy: [['createdAt', 'desc']],
+    limit: 1,
+  });

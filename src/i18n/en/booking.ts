@@ -37,4 +37,10 @@ export const booking = {
     partly: '{{date}}: taken {{times}}',
     full: '{{date}}: no free time',
   },
+  resume: {
+    unpaid: 'Finish your booking',
+    interrupted: 'Check your payment',
+    booked: 'Your booking went through',
+    dismiss: 'Dismiss this reminder',
+  },
 };

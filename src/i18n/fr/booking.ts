@@ -38,4 +38,10 @@ export const booking = {
     partly: '{{date}} : occupée {{times}}',
     full: '{{date}} : aucun créneau libre',
   },
+  resume: {
+    unpaid: 'Terminez votre réservation',
+    interrupted: 'Vérifiez votre paiement',
+    booked: 'Votre réservation est passée',
+    dismiss: 'Masquer ce rappel',
+  },
 };
