@@ -1,0 +1,31 @@
+import { execFileSync } from 'node:child_process';
+import { build } from 'esbuild';
+import { prepareFunctionsBundle } from '../../functions/bundle';
+
+const FOLDER = 'build/functions-under-test';
+
+test('the production bundle holds no dev code, loads, and names a missing setting', async () => {
+  const options = await prepareFunctionsBundle(
+    'functions/src/index.ts',
+    FOLDER,
+  );
+  const { metafile } = await build({ ...options, metafile: true });
+  expect(
+    Object.keys(metafile.inputs).filter(file =>
+      /^(dev|test|bench|src)\//.test(file),
+    ),
+  ).toEqual([]);
+
+  const script = `
+    const functions = require('./${FOLDER}');
+    functions.api.run({ data: { action: 'app.status', requestId: 'r', input: {} } })
+      .then(({ refusal }) => console.log(JSON.stringify({ names: Object.keys(functions), refusal })));`;
+  const output = execFileSync(process.execPath, ['-e', script], {
+    env: { GCLOUD_PROJECT: 'demo-unset', METADATA_SERVER_DETECTION: 'none' },
+    stdio: 'pipe',
+  });
+  expect(JSON.parse(output)).toEqual({
+    names: ['api', 'created', 'photo', 'sweep'],
+    refusal: { code: 'settingMissing', facts: { name: 'MINIMUM_APP_VERSION' } },
+  });
+});
