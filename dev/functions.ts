@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { onRequest } from 'firebase-functions/https';
+import { createRemoteJWKSet } from 'jose';
 import { connectServer } from '@server/connectServer';
 import { createFunctions } from '@server/createFunctions';
 import { sweepJobs } from '@server/entryPoints';
@@ -12,7 +13,12 @@ import { serverSettings } from './stack/serverSettings';
 // in the dev server, and the real gateway clients reach them there.
 const ports = portsFrom(Number(process.env.KERBKEY_PORT));
 const app = initializeApp();
-const connect = once(() => connectServer(app, serverSettings(ports)));
+const keys = createRemoteJWKSet(
+  new URL('/control/identity/keys', pageUrl(ports)),
+);
+const connect = once(() =>
+  connectServer(app, serverSettings(ports), { apple: keys, google: keys }),
+);
 
 async function openServer() {
   const offset = await controlClient(pageUrl(ports))<number>('clock');

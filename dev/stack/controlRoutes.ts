@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EventEmitter } from 'node:events';
 import express, { Router } from 'express';
+import { identityKeySet, signIdToken } from '../standIns/identity';
 import type { World } from '../world/world';
 
 /** What the dev panel, the browser's Device and the tests steer a stack with. */
@@ -54,6 +55,12 @@ export function controlRoutes(
       .post('/verify-licence', async (request, response) => {
         await world.verifyLicence(request.body.userId);
         response.json(null);
+      })
+      .get('/identity/keys', async (_request, response) => {
+        response.json(await identityKeySet());
+      })
+      .post('/identity/token', async (request, response) => {
+        response.json(await signIdToken(request.body, world.now()));
       })
       // The browser's stand-in for the phone's temporary files.
       .post(

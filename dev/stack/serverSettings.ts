@@ -1,15 +1,20 @@
 import { settingsFrom, type SettingName } from '@server/core/settings';
+import { audiences } from '../standIns/identity';
 import { HOST, pageUrl, type Ports } from './addresses';
 
 /** The server's settings, pointed at this stack's stand-ins. */
 export function serverSettings(ports: Ports) {
   const standIns = `${pageUrl(ports)}/stand-ins`;
   return settingsFrom({
+    APP_STORE_URL: 'https://kerbkey.example/app-store',
+    APPLE_BUNDLE_ID: audiences.apple,
+    GOOGLE_WEB_CLIENT_ID: audiences.google,
     HASH_KEY: 'dev',
     MAIL_FROM: 'Kerbkey <hello@kerbkey.example>',
     MINIMUM_APP_VERSION: '1.0.0',
     PAYMENTS_KEY: 'dev',
     PAYMENTS_URL: `${standIns}/payments`,
+    PLAY_STORE_URL: 'https://kerbkey.example/play-store',
     PRIVACY_URL: 'https://kerbkey.example/privacy',
     PUSH_KEY: 'dev',
     PUSH_URL: `${standIns}/push`,

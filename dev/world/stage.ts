@@ -5,6 +5,7 @@ import { connectServer } from '@server/connectServer';
 import type { Server } from '@server/core/server';
 import type { Ports } from '../stack/addresses';
 import { emulatorEnvironment, serverSettings } from '../stack/serverSettings';
+import { ownIdentityKey } from '../standIns/identity';
 import type { StandInState } from '../standIns/state';
 import type { Switches } from '../standIns/switches';
 
@@ -28,7 +29,10 @@ export function connectToEmulators(ports: Ports, projectId: string) {
   const quiet = () => {};
   return {
     server: {
-      ...connectServer(app, serverSettings(ports)),
+      ...connectServer(app, serverSettings(ports), {
+        apple: ownIdentityKey,
+        google: ownIdentityKey,
+      }),
       log: { info: quiet, error: quiet },
     },
     close: () =>

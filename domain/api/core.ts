@@ -13,6 +13,8 @@ export type CoreCalls = {
     {},
     {
       minimumVersion: string;
+      appStoreUrl: string;
+      playStoreUrl: string;
       termsUrl: string;
       privacyUrl: string;
       supportEmail: string;

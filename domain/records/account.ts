@@ -1,2 +1,29 @@
+export const identityProviders = ['apple', 'google'] as const;
+export type IdentityProvider = (typeof identityProviders)[number];
+
+/** The latest code mailed to an address. Its id is a keyed hash of the address. */
+type SignInCode = {
+  id: string;
+  codeHash: string;
+  expiresAt: number;
+  /** These name requests, so that a repeat of one counts only once. */
+  sentBy: string;
+  missedBy: string[];
+  usedBy: string | null;
+  /** Whom it signed in. */
+  userId: string | null;
+};
+
+/** An Apple or Google account. Its id is a keyed hash of the provider and `sub`. */
+type SignInLink = {
+  id: string;
+  userId: string;
+  provider: IdentityProvider;
+  createdAt: number;
+};
+
 /** Collections that only sign-in and account deletion use. */
-export type AccountRecords = {};
+export type AccountRecords = {
+  signInCodes: SignInCode;
+  signInLinks: SignInLink;
+};

@@ -2,6 +2,7 @@ export type JobKind =
   | 'bookingTimer'
   | 'collectClaim'
   | 'forgetCard'
+  | 'forgetCode'
   | 'mail'
   | 'paymentStep'
   | 'push'

@@ -33,9 +33,10 @@ export type NoticeSettings = {
 /** Private to its owner and support. */
 export type User = {
   id: string;
+  /** Lower case, and always proven: it is what joins sign-in methods. */
   email: string | null;
-  /** Empty until the first-time details are in. */
   displayName: string;
+  /** E.164. */
   phone: string;
   avatarUrl: string | null;
   licence: Licence | null;
@@ -50,6 +51,7 @@ export type User = {
   unpaidClaimIds: string[];
   /** Rules refuse this user's messages until then. */
   mutedUntil: number;
+  /** Null until the first-time details are in. */
   termsAcceptedAt: number | null;
   createdAt: number;
 

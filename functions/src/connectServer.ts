@@ -11,7 +11,11 @@ import { pushClient } from './gateways/push';
 import { vehicleAccessClient } from './gateways/vehicleAccess';
 
 /** A server that reaches each gateway at the address in its settings. */
-export const connectServer = (app: App, setting: ReadSetting): Server => ({
+export const connectServer = (
+  app: App,
+  setting: ReadSetting,
+  identityKeys: Server['identityKeys'],
+): Server => ({
   db: openDatabase(getFirestore(app)),
   auth: getAuth(app),
   now: Date.now,
@@ -21,4 +25,5 @@ export const connectServer = (app: App, setting: ReadSetting): Server => ({
   vehicleAccess: vehicleAccessClient(setting),
   push: pushClient(setting),
   mail: smtpMail(setting),
+  identityKeys,
 });

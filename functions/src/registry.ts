@@ -1,5 +1,6 @@
 import type { Collection } from '@domain/records';
 import { accountActions } from './account/actions';
+import { forgetCode } from './account/codes';
 import { claimsActions } from './claims/actions';
 import { collectClaim } from './claims/collect';
 import type { Actions } from './core/action';
@@ -47,6 +48,7 @@ export const jobHandlers: JobHandlers = {
   bookingTimer: runBookingTimers,
   collectClaim,
   forgetCard,
+  forgetCode,
   mail: mailNotice,
   paymentStep: takePaymentStep,
   push: pushNotice,

@@ -6,6 +6,8 @@ export const statusActions: Actions<'app.status'> = {
     input: {},
     run: async ({ setting }) => ({
       minimumVersion: setting('MINIMUM_APP_VERSION'),
+      appStoreUrl: setting('APP_STORE_URL'),
+      playStoreUrl: setting('PLAY_STORE_URL'),
       termsUrl: setting('TERMS_URL'),
       privacyUrl: setting('PRIVACY_URL'),
       supportEmail: setting('SUPPORT_EMAIL'),

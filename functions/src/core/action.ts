@@ -28,7 +28,7 @@ export type Action<Name extends ActionName> = {
 } & (
   | { access: 'anyone'; run: Handler<Name, OpenCall> }
   | {
-      /** `account` lets a suspended user in; `member` and `support` do not. */
+      /** Only `account` lets in a user who is suspended or has not accepted the terms. */
       access: 'account' | 'member' | 'support';
       run: Handler<Name, UserCall>;
     }

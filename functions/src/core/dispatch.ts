@@ -46,7 +46,10 @@ async function runAsUser(
   if (answered) {
     return answered.result;
   }
-  refuseIf(action.access !== 'account' && user.suspended && 'suspended');
+  if (action.access !== 'account') {
+    refuseIf(user.suspended && 'suspended');
+    refuseIf(user.termsAcceptedAt === null && 'notAllowed');
+  }
   refuseIf(action.access === 'support' && !user.isSupport && 'notAllowed');
 
   const once: Transact = body =>

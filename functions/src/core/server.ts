@@ -1,4 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
+import type { JWTVerifyGetKey } from 'jose';
+import type { IdentityProvider } from '@domain/records/account';
 import type { Mail } from '../gateways/mail';
 import type { Payments } from '../gateways/payments';
 import type { PushGateway } from '../gateways/push';
@@ -19,4 +21,6 @@ export type Server = {
   vehicleAccess: VehicleAccess;
   push: PushGateway;
   mail: Mail;
+  /** Finds the public key that signed an ID token. */
+  identityKeys: Record<IdentityProvider, JWTVerifyGetKey>;
 };

@@ -10,9 +10,13 @@ export const secretNames = [
 
 export type SettingName =
   | (typeof secretNames)[number]
+  | 'APP_STORE_URL'
+  | 'APPLE_BUNDLE_ID'
+  | 'GOOGLE_WEB_CLIENT_ID'
   | 'MAIL_FROM'
   | 'MINIMUM_APP_VERSION'
   | 'PAYMENTS_URL'
+  | 'PLAY_STORE_URL'
   | 'PRIVACY_URL'
   | 'PUSH_URL'
   | 'SUPPORT_EMAIL'

@@ -1,1 +1,222 @@
-export const account = { refusals: {}, problems: {} };
+export const account = {
+  refusals: {
+    codeWrong: 'Ce n’est pas le code envoyé. Essais restants : {{left}}.',
+    codeExpired: 'Ce code a expiré ou a déjà servi. Demandez-en un nouveau.',
+    codeLocked: 'Trop d’essais incorrects. Demandez un nouveau code.',
+    platformRefused:
+      'Nous n’avons pas pu confirmer cette connexion. Recommencez, ou utilisez votre e-mail.',
+    platformUnavailable:
+      'Votre téléphone n’a pas pu lancer cette connexion. Réessayez, ou utilisez votre e-mail.',
+    licenceExpired:
+      'Ce permis a expiré. Envoyez un permis en cours de validité.',
+    licenceInUse:
+      'Vous pourrez modifier votre permis après avoir rendu la voiture. Le faire maintenant vous empêcherait de l’ouvrir.',
+    tooManyBlocked:
+      'Vous pouvez bloquer {{most}} personnes. Débloquez d’abord quelqu’un.',
+  },
+  problems: {
+    'phone.invalid':
+      'Vérifiez le numéro. S’il est étranger, commencez par + et l’indicatif du pays.',
+    'terms.unaccepted': 'Acceptez-les pour utiliser Kerbkey.',
+    'expiry.partial': 'Indiquez le jour, le mois et l’année.',
+    'expiry.unreal':
+      'Cette date n’existe pas. Vérifiez le jour, le mois et l’année.',
+    'expiry.past':
+      'Cette date est passée. Utilisez un permis en cours de validité.',
+  },
+  continue: 'Continuer',
+  terms: 'Conditions d’utilisation',
+  privacy: 'Politique de confidentialité',
+  welcome: {
+    find: {
+      title: 'Une voiture au coin de la rue',
+      text: 'Louez à des hôtes du quartier, à l’heure ou à la journée. Sans abonnement, et le prix total s’affiche d’emblée.',
+    },
+    unlock: {
+      title: 'La clé, c’est votre téléphone',
+      text: 'Prenez quatre photos, ouvrez et roulez. Ni guichet, ni attente.',
+    },
+    earn: {
+      title: 'Rentabilisez votre voiture',
+      text: 'Partagez-la quand cela vous arrange, au prix que vous fixez.',
+    },
+    next: 'Suivant',
+    skip: 'Passer',
+    start: 'Commencer',
+  },
+  update: {
+    title: 'Une mise à jour s’impose',
+    text: 'Cette version de Kerbkey est trop ancienne. Vos trajets et votre compte vous attendent dans la nouvelle.',
+    action: 'Mettre à jour Kerbkey',
+  },
+  opening: {
+    failed: 'Votre compte n’a pas pu être chargé',
+  },
+  signIn: {
+    tagline: 'Des voitures tout près, ouvertes par téléphone',
+    title: 'Connexion ou inscription',
+    text: 'Un seul compte pour louer et proposer. Sans mot de passe.',
+    apple: 'Continuer avec Apple',
+    google: 'Continuer avec Google',
+    or: 'ou',
+    email: 'E-mail',
+    emailExample: 'vous@example.com',
+    send: 'Recevoir un code',
+  },
+  code: {
+    title: 'Consultez vos e-mails',
+    sent: 'Saisissez le code à six chiffres envoyé à',
+    prove:
+      'Pour confirmer que cette adresse est la vôtre, saisissez le code envoyé à',
+    label: 'Code à six chiffres',
+    hint: 'Il est valable {{minutes}} minutes. S’il n’arrive pas, regardez dans vos indésirables.',
+    submit: 'Se connecter',
+    resend: 'Envoyer un nouveau code',
+    resendIn: 'Nouveau code dans {{seconds}} s',
+    resent: 'Un nouveau code est en route',
+  },
+  joining: {
+    title: 'Bienvenue sur Kerbkey',
+    details: 'Faisons connaissance',
+    signedInAs: 'Compte : {{email}}',
+    accept:
+      'J’accepte les conditions d’utilisation et la politique de confidentialité',
+    licence: 'Votre permis de conduire',
+    later: 'L’ajouter plus tard',
+  },
+  details: {
+    displayName: 'Nom',
+    nameHint: 'Visible des hôtes et des locataires.',
+    phone: 'Numéro de téléphone',
+    phoneHint: 'Seule l’assistance Kerbkey le voit.',
+    saved: 'Enregistré',
+  },
+  licence: {
+    title: 'Permis de conduire',
+    editTitle: 'Mettre à jour le permis',
+    number: 'Numéro du permis',
+    country: 'Pays de délivrance',
+    expiry: 'Date d’expiration',
+    day: 'Jour',
+    month: 'Mois',
+    year: 'Année',
+    photo: 'Photo',
+    front: 'Recto de votre permis',
+    photoHint:
+      'Cadrez les quatre coins, sans reflet. Elle n’est visible que de vous et de l’assistance Kerbkey.',
+    photoMissing: 'Ajoutez une photo de votre permis.',
+    replacePhoto: 'Remplacer la photo',
+    submit: 'Faire vérifier',
+    submitted: 'Permis envoyé pour vérification',
+    reason: 'Motif',
+    recheck:
+      'Toute modification est revérifiée avant que vous puissiez ouvrir une voiture.',
+    bookedTitle: 'Vous avez un trajet réservé',
+    booked:
+      'Après une modification, vous ne pourrez ni voir l’adresse ni prendre la voiture tant que votre permis n’aura pas été revérifié.',
+    none: {
+      badge: 'À ajouter',
+      title: 'Ajoutez votre permis',
+      text: 'Il est nécessaire pour réserver une voiture, pas pour proposer la vôtre.',
+      action: 'Ajouter le permis',
+    },
+    pending: {
+      badge: 'En attente',
+      title: 'Nous vérifions votre permis',
+      text: 'Vous pouvez déjà réserver. La voiture s’ouvrira une fois le permis vérifié, et nous vous préviendrons.',
+      action: 'Modifier',
+    },
+    verified: {
+      badge: 'Vérifié',
+      title: 'Vous pouvez prendre le volant',
+      text: 'Vous pouvez réserver et ouvrir une voiture pour tout trajet finissant au plus tard le {{expiry}}.',
+      action: 'Modifier',
+    },
+    rejected: {
+      badge: 'Refusé',
+      title: 'Nous n’avons pas pu accepter votre permis',
+      text: 'Corrigez-le et renvoyez-le pour pouvoir réserver ou prendre une voiture.',
+      action: 'Le renvoyer',
+    },
+    expiring: {
+      badge: 'Expire bientôt',
+      title: 'Votre permis expire bientôt',
+      text: 'Pour un trajet finissant après le {{expiry}}, ajoutez votre nouveau permis.',
+      action: 'Ajouter le nouveau permis',
+    },
+    expired: {
+      badge: 'Expiré',
+      title: 'Votre permis a expiré',
+      text: 'Il a expiré le {{expiry}}. Ajoutez votre nouveau permis pour réserver.',
+      action: 'Ajouter le nouveau permis',
+    },
+  },
+  profile: {
+    role: 'Utiliser Kerbkey comme',
+    verifiedDriver: 'Permis vérifié',
+    suspendedTitle: 'Votre compte est suspendu',
+    suspended:
+      'Vous ne pouvez ni réserver ni proposer de voiture. Contactez l’assistance.',
+    account: 'Compte',
+    publicPage: 'Votre page publique',
+    renting: 'Location',
+    cards: 'Moyens de paiement',
+    favourites: 'Favoris',
+    hosting: 'Espace hôte',
+    payouts: 'Versements',
+    settings: 'Réglages',
+    notices: 'Notifications',
+    helpAndSafety: 'Aide et sécurité',
+    help: 'Aide',
+    desk: 'Bureau d’assistance',
+    deleteAccount: 'Supprimer le compte',
+    version: 'Kerbkey {{version}}',
+  },
+  avatar: {
+    title: 'Photo de profil',
+    change: 'Changer votre photo',
+    hint: 'Une photo nette de votre visage rassure hôtes et locataires.',
+    use: 'Utiliser cette photo',
+    another: 'En choisir une autre',
+    remove: 'Retirer la photo',
+  },
+  appearance: {
+    theme: 'Thème',
+    language: 'Langue',
+    system: 'Comme le téléphone',
+    light: 'Clair',
+    dark: 'Sombre',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    title: 'Se déconnecter de Kerbkey ?',
+    text: 'Vos trajets et vos voitures restent dans votre compte. Les formulaires inachevés et les photos non envoyées sont effacés de ce téléphone.',
+  },
+  person: {
+    title: 'Membre',
+    joined: 'Membre depuis {{month}}',
+    rating: 'Note',
+    rented: 'Trajets effectués',
+    hosted: 'Trajets comme hôte',
+    noCancellations: 'N’a jamais annulé en tant qu’hôte',
+    cancellations_one: 'A annulé {{count}} trajet en tant qu’hôte',
+    cancellations_other: 'A annulé {{count}} trajets en tant qu’hôte',
+    reviews: 'Avis',
+    report: 'Signaler cette personne',
+    deleted: 'Cette personne a supprimé son compte.',
+  },
+  blocking: {
+    title: 'Personnes bloquées',
+    block: 'Bloquer cette personne',
+    ask: 'Bloquer {{name}} ?',
+    effect:
+      'Vous ne pourrez plus vous écrire, sauf pendant un trajet confirmé, et ses avis vous seront masqués. Cette personne n’en sera pas informée.',
+    confirm: 'Bloquer',
+    blocked: 'Vous avez bloqué cette personne',
+    unblock: 'Débloquer',
+    unblockNamed: 'Débloquer {{name}}',
+    empty: 'Vous n’avez bloqué personne',
+    emptyHint:
+      'Pour bloquer quelqu’un, ouvrez sa page depuis un trajet ou une voiture.',
+  },
+};

@@ -1,0 +1,83 @@
+import Joi from 'joi';
+import {
+  getCountries,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
+import { hasPassed } from '../licenceStanding';
+import { limits } from '../limits';
+import { addDays, type Day } from '../zones';
+
+// Joi's own case rules follow the phone's language, and Turkish has two i's.
+export const emailField = Joi.string()
+  .trim()
+  .max(254)
+  .email({ tlds: false, allowUnicode: false })
+  .custom((email: string) => email.toLowerCase());
+
+export const localeField = Joi.string().pattern(/^(en|fr)(-[A-Z]{2})?$/);
+
+/** One line, without the unseen marks that hide text or turn it round. */
+const wordsField = Joi.string()
+  .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+  .replace(/\s+/g, ' ')
+  .replace(/^ | $/g, '');
+
+export const nameField = wordsField.max(limits.name);
+
+/** Gives E.164. A number with no country code is read as one of `country`. */
+const phoneField = (country: string) =>
+  wordsField.max(limits.name).custom((text: string, helpers) => {
+    const defaultCountry = isSupportedCountry(country) ? country : undefined;
+    const phone = [text, text.replace(/^00/, '+')]
+      .map(each => parsePhoneNumberFromString(each, defaultCountry))
+      .find(each => each?.isValid());
+    return phone?.number ?? helpers.error('phone.invalid');
+  });
+
+export const detailsFields = (country = '') => ({
+  displayName: nameField,
+  phone: phoneField(country),
+});
+
+export const termsField = Joi.boolean().custom(
+  (accepted: boolean, helpers) => accepted || helpers.error('terms.unaccepted'),
+);
+
+const isRealDay = (text: string) =>
+  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
+
+export const licenceCountries: string[] = getCountries();
+
+export const licenceFields = {
+  number: wordsField
+    .min(4)
+    .max(30)
+    .custom((number: string) => number.toUpperCase()),
+  country: Joi.valid(...licenceCountries),
+  expiry: Joi.string().custom((text: string, helpers) =>
+    isRealDay(text) ? text : helpers.error('any.invalid'),
+  ),
+};
+
+/** A date in three named parts, so that 04/05 cannot be read two ways. */
+export type TypedDay = { day: string; month: string; year: string };
+
+export function readTypedDay({ day, month, year }: TypedDay): Day | null {
+  const text = [
+    year.trim().replace(/^\d\d$/, '20$&'),
+    month.trim().padStart(2, '0'),
+    day.trim().padStart(2, '0'),
+  ].join('-');
+  return isRealDay(text) ? text : null;
+}
+
+export const typedExpiryField = (now: number) =>
+  Joi.any().custom((typed: TypedDay, helpers) => {
+    const expiry = readTypedDay(typed);
+    if (!expiry) {
+      const isWhole = Object.values(typed).every(part => part.trim());
+      return helpers.error(isWhole ? 'expiry.unreal' : 'expiry.partial');
+    }
+    return hasPassed(expiry, now) ? helpers.error('expiry.past') : expiry;
+  });
