@@ -31,6 +31,7 @@ export const rates = {
   message: { most: 60, per: 5 * MINUTE },
   payment: { most: 30, per: HOUR },
   carCommand: { most: 40, per: 10 * MINUTE },
+  claim: { most: 100, per: HOUR },
   pairing: { most: 100, per: HOUR },
   report: { most: 20, per: HOUR },
 };

@@ -1,6 +1,25 @@
-import type { DamageMark } from '../records/claims';
+import type { Claim, DamageMark, FiledType } from '../records/claims';
 import type { PhotoSize } from '../records/photos';
 import type { Call } from './call';
+
+type OnClaim<More = {}> = { claimId: string } & More;
+
+type ClaimCalls = {
+  'trip.acceptCheckOut': Call<{ bookingId: string }>;
+  'claim.file': Call<
+    Pick<Claim, 'bookingId' | 'angle' | 'note' | 'amount' | 'photoUrls'> & {
+      type: FiledType;
+    },
+    { claimId: string }
+  >;
+  /** `amount` is what the renter was shown. Any other is refused, not charged. */
+  'claim.accept': Call<OnClaim<{ amount: number; cardId: string }>>;
+  'claim.contest': Call<OnClaim<{ note: string; photoUrls: string[] }>>;
+  /** Tries a card for a claim that one has declined. The claim shows the outcome. */
+  'claim.pay': Call<OnClaim<{ amount: number; cardId: string }>>;
+  'claim.withdraw': Call<OnClaim>;
+  'claim.waive': Call<OnClaim>;
+};
 
 export type DamageCalls = {
   /** The photo is one from a trip of this car. Later renters will see it. */
@@ -17,6 +36,11 @@ export type DamageCalls = {
   >;
 };
 
-export type ClaimsCalls = DamageCalls;
+export type ClaimsCalls = ClaimCalls & DamageCalls;
 
-export type ClaimsRefusal = 'tooManyMarks';
+export type ClaimsRefusal =
+  | 'claimChanged'
+  | 'claimExists'
+  | 'moreThanClaimed'
+  | 'lateClaimIsWhole'
+  | 'tooManyMarks';

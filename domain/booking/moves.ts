@@ -19,6 +19,7 @@ export const moves: Record<MoveName, Move<unknown>> = table;
 const unrecorded = [
   'openCheckIn',
   'remindReturn',
+  'startWaivedHour',
   'closeClaimWindow',
   'dispute',
 ] as const satisfies MoveName[];

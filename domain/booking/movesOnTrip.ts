@@ -1,3 +1,4 @@
+import { isLatenessWaived } from '../claims/claim';
 import { drivingProblem } from '../licence';
 import { policy } from '../policy';
 import type { Readings } from '../records/cars';
@@ -10,6 +11,19 @@ import { move, type Situation } from './row';
 
 const lateCharge = (_before: Booking, after: Booking) =>
   lateFee(after, after.lateHours);
+
+const lateHour = ({ waived }: { waived: boolean }) =>
+  move({
+    from: ['active'],
+    by: 'system',
+    dueAt: booking => lateHoursEnd(booking, booking.lateHours) + 1,
+    guard: ({ booking }) =>
+      isLatenessWaived(booking) === waived ? null : 'tripChanged',
+    change: ({ booking, now }) => ({
+      lateHours: lateHoursAt(booking, now),
+      remindedFor: now,
+    }),
+  });
 
 const soonAfterCheckIn = ({ booking, now }: Situation, wait: number) =>
   now <= (booking.checkIn?.at ?? 0) + wait;
@@ -114,17 +128,12 @@ export const movesOnTrip = {
   }),
   // Before `remindReturn`, so that a late sweep sends no stale reminder.
   startLateHour: move({
-    from: ['active'],
-    by: 'system',
-    dueAt: booking => lateHoursEnd(booking, booking.lateHours) + 1,
-    change: ({ booking, now }) => ({
-      lateHours: lateHoursAt(booking, now),
-      remindedFor: now,
-    }),
+    ...lateHour({ waived: false }),
     amount: lateCharge,
     time: after => after.end,
     tell: { renter: 'youAreLate', host: 'renterIsLate' },
   }),
+  startWaivedHour: lateHour({ waived: true }),
   remindReturn: move({
     from: ['active'],
     by: 'system',

@@ -1,5 +1,6 @@
 export type JobKind =
   | 'bookingTimer'
+  | 'claimTimer'
   | 'collectClaim'
   | 'forgetCard'
   | 'forgetCode'

@@ -1,9 +1,30 @@
 import Joi from 'joi';
-import { damageAngles } from '../records/claims';
-import { idField, noteField } from './fields';
+import { limits } from '../limits';
+import { damageAngles, filedTypes } from '../records/claims';
+import { amountField, idField, noteField } from './fields';
+
+const angleField = Joi.valid(...damageAngles);
+const photosField = Joi.array()
+  .items(idField.optional())
+  .unique()
+  .max(limits.claimPhotos);
+
+export const claimFields = {
+  type: Joi.valid(...filedTypes),
+  angle: Joi.when('type', {
+    is: 'damage',
+    then: angleField,
+    otherwise: Joi.valid(null),
+  }),
+  amount: amountField.min(1).max(limits.price),
+  note: noteField,
+  photoUrls: photosField.min(1),
+};
+
+export const contestFields = { note: noteField, photoUrls: photosField };
 
 export const markFields = {
-  angle: Joi.valid(...damageAngles),
+  angle: angleField,
   note: noteField,
   photoUrl: idField.allow(null),
 };

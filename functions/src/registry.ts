@@ -2,6 +2,7 @@ import type { Collection } from '@domain/records';
 import { accountActions } from './account/actions';
 import { forgetCode } from './account/codes';
 import { claimsActions } from './claims/actions';
+import { runClaimTimer } from './claims/applyClaimMove';
 import { collectClaim } from './claims/collect';
 import type { Actions } from './core/action';
 import type { JobHandlers } from './core/jobs';
@@ -46,6 +47,7 @@ export const actions: Actions = {
 
 export const jobHandlers: JobHandlers = {
   bookingTimer: runBookingTimers,
+  claimTimer: runClaimTimer,
   collectClaim,
   forgetCard,
   forgetCode,

@@ -1,7 +1,8 @@
 import { lateFee } from '@domain/booking/lateness';
+import { claimIdOf, claimPaidBy, newClaim } from '@domain/claims/claim';
 import type { Booking } from '@domain/records/trips';
 import type { Work } from '../core/run';
-import { claimId, newClaim, storeClaim } from './saveClaim';
+import { announceClaim, storeClaim } from './storeClaim';
 
 /** Keeps a trip's one late claim equal to its late hours, and charges it at the end. */
 export async function keepLateClaim(
@@ -12,25 +13,26 @@ export async function keepLateClaim(
   if (after.lateHours === 0) {
     return;
   }
-  const id = claimId(after.id, 'late');
-  const stored = await work.get('claims', id);
+  const stored = await work.get('claims', claimIdOf(after.id, 'late'));
   if (stored && stored.stage !== 'accruing') {
     return;
   }
   const isDue =
     after.completedAt !== null && after.lockedOut?.settled !== false;
-  storeClaim(
-    work,
-    newClaim(after, {
-      type: 'late',
-      amount: lateFee(after, after.lateHours),
-      stage: isDue ? 'collecting' : 'accruing',
-      createdAt: stored?.createdAt ?? work.now,
-    }),
-  );
-  if (!stored) {
-    work.update('bookings', after.id, {
-      openClaimIds: [...after.openClaimIds, id],
+  const claim = newClaim(after, {
+    type: 'late',
+    amount: lateFee(after, after.lateHours),
+    stage: isDue ? 'collecting' : 'accruing',
+    createdAt: stored?.createdAt ?? work.now,
+  });
+  // A nested `saveBooking` would show the later followers one change twice.
+  const { openClaimIds } = await storeClaim(work, claim);
+  work.update('bookings', after.id, { openClaimIds });
+  if (isDue) {
+    await announceClaim(work, claim, {
+      by: 'system',
+      event: 'claimFiled',
+      tell: { renter: 'lateChargeDue' },
     });
   }
 }
@@ -42,11 +44,10 @@ export async function followClaimPayments(
   after: Booking,
 ) {
   after.payments.forEach((payment, index) => {
-    const answered =
-      before?.payments[index]?.state === 'held' && payment.state !== 'held';
-    const id = after.openClaimIds.find(each => payment.id.startsWith(each));
-    if (answered && id) {
-      work.owe('collectClaim', id);
+    const claimId = claimPaidBy(payment);
+    const wasHeld = before?.payments[index]?.state === 'held';
+    if (claimId && wasHeld && payment.state !== 'held') {
+      work.owe('collectClaim', claimId);
     }
   });
 }

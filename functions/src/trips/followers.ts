@@ -14,9 +14,10 @@ type Follower = (
 
 /** Each keeps one derived thing true, in the transaction that saves a booking. */
 export const followers: Follower[] = [
+  // First, so that the others see the `openClaimIds` that it sets.
+  keepLateClaim,
   keepCalendar,
   keepCounts,
-  keepLateClaim,
   followClaimPayments,
   openThread,
   startReviewTimer,

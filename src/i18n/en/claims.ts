@@ -1,5 +1,9 @@
 export const claims = {
   refusals: {
+    claimChanged: 'This claim has changed since you opened it.',
+    claimExists: 'This trip already has a claim of that type.',
+    moreThanClaimed: 'That is more than the {{amount}} that the host claimed.',
+    lateClaimIsWhole: 'A late charge either stands or is waived in full.',
     tooManyMarks: 'A car can have {{most}} marks. Mark one as repaired first.',
   },
   problems: {},

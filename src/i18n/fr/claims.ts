@@ -1,5 +1,10 @@
 export const claims = {
   refusals: {
+    claimChanged: 'Cette réclamation a changé depuis que vous l’avez ouverte.',
+    claimExists: 'Ce trajet a déjà une réclamation de ce type.',
+    moreThanClaimed: 'C’est plus que les {{amount}} réclamés par l’hôte.',
+    lateClaimIsWhole:
+      'Les frais de retard sont maintenus ou annulés en entier.',
     tooManyMarks:
       'Une voiture peut avoir {{most}} dommages signalés. Marquez-en d’abord un comme réparé.',
   },
