@@ -4,6 +4,7 @@ import { claimsScreens } from '@/modules/claims/navigation';
 import { handoverScreens } from '@/modules/handover/navigation';
 import { hostingScreens } from '@/modules/hosting/navigation';
 import { listingScreens } from '@/modules/listing/navigation';
+import { NoticeWorker } from '@/modules/messages/components/NoticeWorker';
 import { messagesScreens } from '@/modules/messages/navigation';
 import { searchScreens } from '@/modules/search/navigation';
 import { supportScreens } from '@/modules/support/navigation';
@@ -32,6 +33,7 @@ export function MemberNavigator() {
   return (
     <StackNavigator screens={screens}>
       <UploadWorker />
+      <NoticeWorker />
     </StackNavigator>
   );
 }

@@ -2,10 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shortCount } from '@/components/Badge/CountBadge';
 import { Icon } from '@/components/Icon/Icon';
 import { useRole } from '@/hooks/useMe';
 import { ProfileScreen } from '@/modules/account/screens/ProfileScreen';
 import { HostingScreen } from '@/modules/hosting/screens/HostingScreen';
+import { useUnreadMessages } from '@/modules/messages/hooks/useUnreadMessages';
 import { ThreadsScreen } from '@/modules/messages/screens/ThreadsScreen';
 import { HomeScreen } from '@/modules/search/screens/HomeScreen';
 import { TripsScreen } from '@/modules/trips/screens/TripsScreen';
@@ -36,11 +38,26 @@ const icons = {
   Profile: iconOf('person'),
 };
 
+function useUnreadBadge() {
+  const { t } = useTranslation(['common', 'messages']);
+  const count = useUnreadMessages();
+  const shown = shortCount(count);
+  const unread = t('messages:unread', { count, shown });
+  return (
+    count > 0 && {
+      tabBarBadge: shown,
+      tabBarBadgeStyle: { fontSize: 11, fontFamily: fonts.semibold },
+      tabBarAccessibilityLabel: `${t('tabs.messages')}, ${unread}`,
+    }
+  );
+}
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const [role] = useRole();
+  const unreadBadge = useUnreadBadge();
   const animation = useReducedMotion() ? 'none' : 'shift';
   return (
     <Tabs.Navigator
@@ -80,7 +97,7 @@ export function TabNavigator() {
       <Tabs.Screen
         name="Messages"
         component={ThreadsScreen}
-        options={{ title: t('tabs.messages') }}
+        options={{ title: t('tabs.messages'), ...unreadBadge }}
       />
       <Tabs.Screen
         name="Profile"

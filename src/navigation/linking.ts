@@ -24,6 +24,7 @@ export const linkConfig: NonNullable<LinkingOptions<Routes>['config']> = {
     Payouts: paths.payouts,
     Licence: paths.licence,
     Cards: paths.cards,
+    Inbox: 'inbox',
     Help: paths.help,
   },
 };

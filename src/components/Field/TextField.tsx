@@ -16,6 +16,8 @@ type InputProps = Omit<TextInputProps, 'style'> & {
   icon?: IconName;
   aside?: ReactNode;
   wrong?: boolean;
+  /** A multiline box that is one line high until its text needs more. */
+  startsShort?: boolean;
   ref?: Ref<TextInput>;
 };
 
@@ -25,6 +27,7 @@ export function TextBox({
   icon,
   aside,
   wrong,
+  startsShort,
   onFocus,
   onBlur,
   ...rest
@@ -44,7 +47,11 @@ export function TextBox({
         cursorColor={palette.brandText}
         keyboardAppearance={useScheme()}
         maxFontSizeMultiplier={2}
-        style={[styles.input, rest.multiline && styles.tall]}
+        style={[
+          styles.input,
+          rest.multiline && styles.tall,
+          startsShort && styles.short,
+        ]}
         onFocus={event => {
           setFocused(true);
           onFocus?.(event);
@@ -111,4 +118,5 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: 14,
     textAlignVertical: 'top',
   },
+  short: { minHeight: sizes.control - 2, maxHeight: 120 },
 }));

@@ -1,6 +1,93 @@
 export const messages = {
   refusals: {},
   problems: { 'review.unrated': 'Choisissez de 1 à 5 étoiles.' },
+  justNow: 'À l’instant',
+  unread_one: '{{shown}} non lu',
+  unread_other: '{{shown}} non lus',
+  threads: {
+    none: 'Aucune conversation',
+    noneHint: {
+      renter: 'Réservez une voiture pour écrire ici à son hôte.',
+      host: 'Dès qu’une de vos voitures est réservée, vous pouvez écrire ici au locataire.',
+    },
+    wayOn: { renter: 'Trouver une voiture', host: 'Voir vos voitures' },
+    silent: 'Aucun message',
+    own: 'Vous : {{text}}',
+    unsent: 'Non envoyé : {{text}}',
+  },
+  thread: {
+    openTrip: 'Ouvre le trajet',
+    firstWords:
+      'Dites bonjour ou organisez la remise de la voiture. Vos échanges restent liés au trajet, au cas où l’assistance en aurait besoin.',
+    today: 'Aujourd’hui',
+    yesterday: 'Hier',
+    message: 'Message',
+    placeholder: 'Écrire un message',
+    send: 'Envoyer',
+    tooLong_one: '{{count}} caractère en trop. La limite est de {{most}}.',
+    tooLong_other: '{{count}} caractères en trop. La limite est de {{most}}.',
+    progress: {
+      sending: 'Envoi…',
+      failed: 'Non envoyé. Vérifiez votre connexion.',
+      refused:
+        'Non envoyé. Vous ne pouvez pas écrire à cette personne pour le moment.',
+    },
+    discard: 'Supprimer',
+    report: 'Signaler ce message',
+    deleted:
+      'Cette personne a supprimé son compte et ne peut plus recevoir de messages.',
+    suspended:
+      'Votre compte est suspendu : vous ne pouvez pas écrire ici. Contactez l’assistance.',
+    blocked: 'Vous avez bloqué {{name}}',
+    blockedHint:
+      'Vous ne pouvez plus vous écrire ici. Le déblocage se fait depuis son profil.',
+    muted:
+      'Vous avez envoyé beaucoup de messages en peu de temps. Vous pourrez continuer dans {{wait}}.',
+  },
+  inbox: {
+    title: 'Notifications',
+    channel: 'Trajets et messages',
+    unread: 'Non lue',
+    readAll: 'Tout marquer comme lu',
+    none: 'Rien de nouveau',
+    noneHint:
+      'Les nouvelles de vos trajets, messages et paiements s’afficheront ici.',
+    choose: 'Choisir vos alertes',
+  },
+  permission: {
+    granted: 'Ce téléphone autorise les notifications de Kerbkey.',
+    unasked: {
+      title: 'Les notifications ne sont pas activées',
+      text: 'Ne manquez ni réservation, ni message, ni heure de retour.',
+      mend: 'Activer les notifications',
+    },
+    denied: {
+      title: 'Les notifications sont coupées sur ce téléphone',
+      text: 'Vous ne verrez les nouvelles qu’en ouvrant Kerbkey.',
+      mend: 'Ouvrir les réglages',
+    },
+  },
+  settings: {
+    title: 'Réglages des notifications',
+    phone: 'Sur votre téléphone',
+    mail: 'Par e-mail',
+    pushTrips: {
+      title: 'Trajets et compte',
+      detail: 'Réservations, rappels, paiements et avis',
+    },
+    pushMessages: {
+      title: 'Messages',
+      detail: 'Quand un hôte ou un locataire vous écrit',
+    },
+    mailUrgent: {
+      title: 'Alertes urgentes',
+      detail: 'Demandes, annulations et échéances',
+    },
+    mailTo: 'Envoyées à {{email}}',
+    noMail: 'Votre compte n’a pas d’adresse e-mail : rien n’est envoyé.',
+    always:
+      'Quels que soient vos choix, tout reste visible dans l’application, côté locataire comme côté hôte.',
+  },
   review: {
     title: 'Noter votre trajet',
     section: 'Avis',

@@ -1,0 +1,79 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { noticeRows, wordNotice } from '@domain/notices';
+import type { NoticeRow } from '@domain/notices/row';
+import type { Notice } from '@domain/records/messages';
+import { Tappable } from '@/components/Button/Tappable';
+import { IconCircle, type IconName } from '@/components/Icon/Icon';
+import { Column, Row } from '@/components/Layout/Layout';
+import { Text } from '@/components/Text/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useBackend } from '@/providers/outside';
+import { markNoticesRead } from '@/services/notices.service';
+import { fonts, radius } from '@/theme/metrics';
+import type { Tone } from '@/theme/palettes';
+import { themedStyles } from '@/theme/theme';
+import { Age } from './Age';
+
+const looks: Record<NoticeRow['topic'], { name: IconName; tone: Tone }> = {
+  trip: { name: 'car-sport-outline', tone: 'brand' },
+  problem: { name: 'alert-circle-outline', tone: 'stopped' },
+  money: { name: 'wallet-outline', tone: 'good' },
+  message: { name: 'chatbubble-outline', tone: 'underWay' },
+  review: { name: 'star-outline', tone: 'waiting' },
+  account: { name: 'person-outline', tone: 'done' },
+};
+
+export function NoticeItem({ notice }: { notice: Notice }) {
+  const { t } = useTranslation('messages');
+  const styles = useStyles();
+  const backend = useBackend();
+  const linkTo = useLinkTo();
+  const { title, body } = wordNotice(notice, useFormat().locale);
+  function open() {
+    void markNoticesRead(backend, [notice]);
+    linkTo(`/${notice.path}`);
+  }
+  return (
+    <Tappable onPress={open}>
+      <Row gap={12} align="flex-start" style={styles.row}>
+        <IconCircle {...looks[noticeRows[notice.kind].topic]} />
+        <Column gap={2} grow>
+          <Row align="baseline">
+            <Text grow style={notice.read ? styles.read : styles.unread}>
+              {title}
+            </Text>
+            <Age at={notice.createdAt} />
+          </Row>
+          <Row align="flex-start">
+            <Text colour={notice.read ? 'muted' : 'text'} grow>
+              {body}
+            </Text>
+            {!notice.read && (
+              <View
+                accessible
+                role="img"
+                aria-label={t('inbox.unread')}
+                style={styles.dot}
+              />
+            )}
+          </Row>
+        </Column>
+      </Row>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  row: { paddingVertical: 14 },
+  read: { fontFamily: fonts.medium },
+  unread: { fontFamily: fonts.bold },
+  dot: {
+    width: 8,
+    height: 8,
+    marginTop: 6,
+    borderRadius: radius.round,
+    backgroundColor: palette.brandText,
+  },
+}));
