@@ -41,6 +41,10 @@
         flex-direction: column;
         overflow: hidden;
       }
+      /* On a phone, a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* A phone shows no scroll bars. */
       * {
         scrollbar-width: none;
