@@ -2,6 +2,7 @@ import type { Payment, PaymentStep } from '@domain/records/payments';
 import type { Booking } from '@domain/records/trips';
 import { monthOf } from '@domain/zones';
 import type { Work } from '../core/run';
+import { addToMonth, addToPending } from '../hosting/totals';
 
 /** Writes down money that the processor has moved. A release moves none. */
 export async function postToLedger(
@@ -30,4 +31,6 @@ export async function postToLedger(
     host,
     platform: paid - refunded - host,
   });
+  addToMonth(work, booking, { earned: host });
+  addToPending(work, booking, host);
 }
