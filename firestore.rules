@@ -161,7 +161,17 @@ service cloud.firestore {
     match /ledger/{id} {
       allow read: if isParty(resource.data) || isSupport();
     }
+    match /balances/{id} {
+      allow get: if isUser(id) || isSupport();
+    }
+    match /earnings/{id} {
+      allow read: if isUser(resource.data.hostId) || isSupport();
+    }
+    match /earningMonths/{id} {
+      allow read: if isUser(resource.data.hostId) || isSupport();
+    }
     match /payouts/{id} {
+      allow get: if isAbsent();
       allow read: if isUser(resource.data.hostId) || isSupport();
     }
 

@@ -30,6 +30,7 @@ export const rates = {
   upload: { most: 300, per: HOUR },
   message: { most: 60, per: 5 * MINUTE },
   payment: { most: 30, per: HOUR },
+  payoutAccount: { most: 60, per: HOUR },
   carCommand: { most: 40, per: 10 * MINUTE },
   claim: { most: 100, per: HOUR },
   pairing: { most: 100, per: HOUR },

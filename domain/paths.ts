@@ -6,6 +6,7 @@ export const paths = {
   evidence: (bookingId: string) => `trips/${bookingId}/evidence`,
   review: (bookingId: string) => `trips/${bookingId}/review`,
   claim: (claimId: string) => `claims/${claimId}`,
+  payout: (payoutId: string) => `payouts/${payoutId}`,
   payouts: 'payouts',
   licence: 'licence',
   cards: 'cards',

@@ -29,5 +29,6 @@ export const policy = {
   answerClaimWithin: 2 * DAY,
   collectClaimWithin: 14 * DAY,
   payoutAfter: 3 * DAY,
+  retryPayoutAfter: DAY,
   reviewWithin: 10 * DAY,
 };

@@ -10,7 +10,10 @@ const FOLDER = 'domain/queries';
 const unindexed: [Collection, string][] = [
   ['answers', 'result'],
   ['bookings', 'payments'],
+  ['earningMonths', 'carNames'],
+  ['earningMonths', 'cars'],
   ['messages', 'text'],
+  ['payouts', 'trips'],
   ['photoFiles', 'jpegBase64'],
   ['vehicles', 'blocked'],
   ['vehicles', 'booked'],

@@ -1,14 +1,18 @@
 export type JobKind =
   | 'bookingTimer'
+  | 'checkPayoutAccount'
   | 'claimTimer'
   | 'collectClaim'
   | 'forgetCard'
   | 'forgetCode'
+  | 'gatherPayout'
   | 'mail'
   | 'paymentStep'
   | 'push'
   | 'releaseAttempt'
+  | 'retryPayout'
   | 'reviewTimer'
+  | 'sendPayout'
   | 'syncInstallation'
   | 'watchUnlock';
 

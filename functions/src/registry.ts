@@ -9,6 +9,9 @@ import type { JobHandlers } from './core/jobs';
 import type { Run } from './core/run';
 import { handoverActions } from './handover/actions';
 import { hostingActions } from './hosting/actions';
+import { gatherPayout } from './hosting/gather';
+import { checkPayoutAccount } from './hosting/payoutAccount';
+import { retryPayout, sendPayout } from './hosting/send';
 import { listingActions } from './listing/actions';
 import { messagesActions } from './messages/actions';
 import { followMessage } from './messages/threads';
@@ -47,15 +50,19 @@ export const actions: Actions = {
 
 export const jobHandlers: JobHandlers = {
   bookingTimer: runBookingTimers,
+  checkPayoutAccount,
   claimTimer: runClaimTimer,
   collectClaim,
   forgetCard,
   forgetCode,
+  gatherPayout,
   mail: mailNotice,
   paymentStep: takePaymentStep,
   push: pushNotice,
   releaseAttempt,
+  retryPayout,
   reviewTimer: runReviewTimer,
+  sendPayout,
   syncInstallation,
   watchUnlock,
 };

@@ -21,6 +21,7 @@ export const linkConfig: NonNullable<LinkingOptions<Routes>['config']> = {
     Evidence: paths.evidence(':bookingId'),
     Review: paths.review(':bookingId'),
     Claim: paths.claim(':claimId'),
+    Payout: paths.payout(':payoutId'),
     Payouts: paths.payouts,
     Licence: paths.licence,
     Cards: paths.cards,

@@ -47,7 +47,10 @@ async function notePaid(work: Work, payout: Payout) {
 
 function retryLater(work: Work, { id }: Payout, reason: string) {
   const retryAt = work.now + policy.retryPayoutAfter;
-  work.update('payouts', id, { status: 'failed', failure: { reason, retryAt } });
+  work.update('payouts', id, {
+    status: 'failed',
+    failure: { reason, retryAt },
+  });
   work.owe('retryPayout', id, { dueAt: retryAt });
   return retryAt;
 }

@@ -1,6 +1,7 @@
 import type { Booking } from '@domain/records/trips';
 import { followClaimPayments, keepLateClaim } from '../claims/followBooking';
 import type { Work } from '../core/run';
+import { keepEarning } from '../hosting/followBooking';
 import { openThread } from '../messages/threads';
 import { startReviewTimer } from '../reviews/publish';
 import { keepCalendar } from './calendar';
@@ -21,4 +22,6 @@ export const followers: Follower[] = [
   followClaimPayments,
   openThread,
   startReviewTimer,
+  // Last, because those above may open a claim that holds the payout.
+  keepEarning,
 ];
