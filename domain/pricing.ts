@@ -28,6 +28,9 @@ export const hostShareOf = (amount: number) =>
 export const serviceFeeOf = (subtotal: number) =>
   percentOf(subtotal, policy.serviceFeePercent);
 
+/** What a late cancellation returns: half, with any odd unit. */
+export const lateCancelRefundOf = (total: number) => Math.ceil(total / 2);
+
 function cheaperUnits({ priceHour, priceDay }: Rates, length: number) {
   const byHour = { days: 0, hours: Math.ceil(length / HOUR) };
   const days = Math.floor(length / DAY);

@@ -38,8 +38,23 @@ export function timesRefusal(
   return start > now + policy.bookingHorizon ? { code: 'tooFarAhead' } : null;
 }
 
+export const carTimesRefusal = (
+  car: Vehicle,
+  span: Span,
+  now: number,
+): Refusal | null =>
+  timesRefusal(span, now, car.minHours) ??
+  (isFree(car, span, now) ? null : { code: 'carBusy' });
+
 // Measured from the public point, so that the app and the server agree and
 // probing the radius cannot reveal the exact one.
+export function radiusRefusal(car: Vehicle, point: Point): Refusal | null {
+  const metres = Math.round(distanceKm(car, point) * 1000);
+  return metres > Math.round(car.deliveryRadiusKm * 1000)
+    ? { code: 'deliveryTooFar', facts: { km: car.deliveryRadiusKm } }
+    : null;
+}
+
 export function deliveryRefusal(
   car: Vehicle,
   { delivery, start }: TripPlan,
@@ -51,13 +66,10 @@ export function deliveryRefusal(
   if (!car.deliveryEnabled) {
     return { code: 'noDelivery' };
   }
-  const metres = Math.round(distanceKm(car, delivery) * 1000);
-  if (metres > Math.round(car.deliveryRadiusKm * 1000)) {
-    return { code: 'deliveryTooFar', facts: { km: car.deliveryRadiusKm } };
-  }
-  return start < now + policy.deliveryNotice
-    ? { code: 'deliveryTooSoon' }
-    : null;
+  return (
+    radiusRefusal(car, delivery) ??
+    (start < now + policy.deliveryNotice ? { code: 'deliveryTooSoon' } : null)
+  );
 }
 
 function renterRefusal(
@@ -89,9 +101,8 @@ export function planRefusal(
     return { code: 'carUnavailable' };
   }
   return (
-    timesRefusal(plan, now, car.minHours) ??
+    carTimesRefusal(car, plan, now) ??
     deliveryRefusal(car, plan, now) ??
-    (isFree(car, plan, now) ? null : { code: 'carBusy' }) ??
     renterRefusal(car, renter, plan.end)
   );
 }

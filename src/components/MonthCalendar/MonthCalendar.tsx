@@ -20,6 +20,8 @@ type Props = {
   until: Day;
   /** Drawn as a mint band from a green start to an amber return. */
   chosen?: { first: Day; last: Day };
+  /** The day whose details are shown beside the calendar. */
+  ringed?: Day;
   /** How much of a day is taken. */
   loadOf?(day: Day): DayLoad;
   onPressDay(day: Day): void;
@@ -67,7 +69,12 @@ function DayCell({ date }: { date?: DateData }) {
         />
       )}
       <View
-        style={[styles.disc, isFirst && styles.first, isLast && styles.last]}
+        style={[
+          styles.disc,
+          day === calendar.ringed && styles.ringed,
+          isFirst && styles.first,
+          isLast && styles.last,
+        ]}
       >
         <Text
           variant="row"
@@ -171,6 +178,7 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
+  ringed: { borderWidth: 1.5, borderColor: palette.brandText },
   first: { backgroundColor: palette.brand },
   last: { backgroundColor: palette.amber },
   struck: { textDecorationLine: 'line-through' },

@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Span } from '@domain/time';
-import { clockChange } from '@domain/zones';
 import { useFormat } from '@/hooks/useFormat';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { Badge } from '../Badge/Badge';
-import { Callout } from '../Callout/Callout';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
+import { ClockNotes } from './ClockNotes';
 
 /** A trip's start in green and its return in amber, in the car's zone. */
 export function TripSpan({ span, zone }: { span: Span; zone: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const change = clockChange(span, zone);
   return (
     <Column>
       <Row gap={12}>
@@ -38,15 +36,7 @@ export function TripSpan({ span, zone }: { span: Span; zone: string }) {
           <Badge label={format.duration(span.end - span.start)} />
         </View>
       </Row>
-      {change !== 0 && (
-        <Callout
-          tone="waiting"
-          icon="time-outline"
-          text={t(change > 0 ? 'times.clocksForward' : 'times.clocksBack', {
-            change: format.duration(Math.abs(change)),
-          })}
-        />
-      )}
+      <ClockNotes span={span} zone={zone} />
     </Column>
   );
 }

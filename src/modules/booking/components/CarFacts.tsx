@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import type { Vehicle } from '@domain/records/cars';
+import { Icon, type IconName } from '@/components/Icon/Icon';
+import { Column, Row } from '@/components/Layout/Layout';
+import { RatingSummary } from '@/components/Rating/Rating';
+import { Text } from '@/components/Text/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { radius } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+
+function Fact({ icon, label }: { icon: IconName; label: string }) {
+  return (
+    <Row gap={6} style={useStyles().pill}>
+      <Icon name={icon} size={15} colour="muted" />
+      <Text variant="metaStrong">{label}</Text>
+    </Row>
+  );
+}
+
+/** A car's two rates, its rating and its specs. */
+export function CarFacts({ car }: { car: Vehicle }) {
+  const { t } = useTranslation(['common', 'booking']);
+  const { money } = useFormat();
+  return (
+    <Column>
+      <Row>
+        <Row wrap grow gap={4} align="baseline">
+          <Text variant="display" colour="brandText">
+            {money(car.priceHour, car.currency)}
+          </Text>
+          <Text colour="muted">
+            {t('booking:car.perHour')}
+            {' · '}
+            <Text variant="heading">
+              {money(car.priceDay, car.currency)}
+            </Text>{' '}
+            {t('booking:car.perDay')}
+          </Text>
+        </Row>
+        <RatingSummary rating={car} />
+      </Row>
+      <Row wrap>
+        <Fact icon="people-outline" label={t('seats', { count: car.seats })} />
+        <Fact
+          icon={car.fuel === 'electric' ? 'flash-outline' : 'water-outline'}
+          label={t(`fuels.${car.fuel}`)}
+        />
+        <Fact
+          icon="cog-outline"
+          label={t(`transmissions.${car.transmission}`)}
+        />
+        {car.minHours > 1 && (
+          <Fact
+            icon="hourglass-outline"
+            label={t('booking:car.minimum', { hours: car.minHours })}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  pill: {
+    paddingHorizontal: 12,
+    paddingVertical: 7,
+    borderRadius: radius.chip,
+    backgroundColor: palette.sunken,
+  },
+}));

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { radiusRefusal } from '@domain/booking/eligibility';
+import type { Vehicle } from '@domain/records/cars';
+import type { Booking } from '@domain/records/trips';
+import { useDraft } from '@/hooks/useDraft';
+import { useOpenBooking } from '@/hooks/useOpenBooking';
+import type { Draft } from '@/store/drafts';
+
+type Place = Booking['delivery'];
+
+const lastPlace: Draft<Place> = { key: 'deliveryPlace', initial: null };
+
+export type Delivery = ReturnType<typeof useDelivery>;
+
+/** The last address is remembered, so the next delivery takes one tap. */
+export function useDelivery(car: Vehicle) {
+  const [open] = useOpenBooking();
+  const [last, remember] = useDraft(lastPlace);
+  const [wanted, setWanted] = useState(
+    open?.car.id === car.id && !!open.plan.delivery,
+  );
+  const [asking, setAsking] = useState(false);
+  const usable =
+    car.deliveryEnabled && last && !radiusRefusal(car, last) ? last : null;
+  return {
+    place: wanted ? usable : null,
+    usable,
+    asking,
+    choose: () => (usable ? setWanted(true) : setAsking(true)),
+    decline: () => setWanted(false),
+    ask: () => setAsking(true),
+    stopAsking: () => setAsking(false),
+    setPlace(place: Place) {
+      remember(place);
+      setWanted(true);
+      setAsking(false);
+    },
+  };
+}
