@@ -13,12 +13,15 @@ import { serverSettings } from './stack/serverSettings';
 // in the dev server, and the real gateway clients reach them there.
 const ports = portsFrom(Number(process.env.KERBKEY_PORT));
 const app = initializeApp();
-const keys = createRemoteJWKSet(
-  new URL('/control/identity/keys', pageUrl(ports)),
-);
-const connect = once(() =>
-  connectServer(app, serverSettings(ports), { apple: keys, google: keys }),
-);
+const connect = once(() => {
+  const keys = createRemoteJWKSet(
+    new URL('/control/identity/keys', pageUrl(ports)),
+  );
+  return connectServer(app, serverSettings(ports), {
+    apple: keys,
+    google: keys,
+  });
+});
 
 async function openServer() {
   const offset = await controlClient(pageUrl(ports))<number>('clock');
