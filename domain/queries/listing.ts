@@ -19,3 +19,14 @@ export const carSecretsOfHost = (hostId: string) =>
     where: [['hostId', '==', hostId]],
     limit: limits.carsPerHost,
   });
+
+export const tripBlockAt = (hostId: string, vehicleId: string, start: number) =>
+  query('blocks', {
+    where: [
+      ['hostId', '==', hostId],
+      ['vehicleId', '==', vehicleId],
+      ['reason', '==', 'booking'],
+      ['start', '==', start],
+    ],
+    limit: 1,
+  });

@@ -18,6 +18,9 @@ import {
   pointFields,
 } from './fields';
 
+export const MOST_SEATS = 15;
+export const MOST_WEEKLY_USES = 14;
+
 const name = lineField.max(limits.name);
 const whole = (least: number, most: number) =>
   Joi.number().integer().min(least).max(most);
@@ -49,17 +52,17 @@ export const routineFields = {
         to: quarterOfDay,
       }).optional(),
     )
-    .max(14),
+    .max(MOST_WEEKLY_USES),
   turnaroundMinutes: whole(0, 24 * 60).multiple(15),
 };
 
-const listingFields = {
+export const listingFields = {
   make: name,
   model: name,
   year: whole(1900, 2100),
   type: Joi.valid(...vehicleTypes),
   plate: lineField.max(15).uppercase(),
-  seats: whole(1, 15),
+  seats: whole(1, MOST_SEATS),
   fuel: Joi.valid(...fuels),
   transmission: Joi.valid(...transmissions),
   description: noteField.allow(''),

@@ -13,9 +13,11 @@ import { useLanguageChoice } from './useFormat';
 export function useJoiForm<Typed extends FieldValues, Clean = Typed>(
   schema: Joi.ObjectSchema,
   defaultValues: DefaultValues<Typed>,
+  options: { shouldFocusError?: boolean } = {},
 ) {
   const messages = problemsIn(useLanguageChoice());
   return useForm<Typed, unknown, Clean>({
+    ...options,
     defaultValues,
     resolver: joiResolver(schema, {
       abortEarly: false,

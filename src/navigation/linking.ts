@@ -22,6 +22,13 @@ export const linkConfig: NonNullable<LinkingOptions<Routes>['config']> = {
     Review: paths.review(':bookingId'),
     Claim: paths.claim(':claimId'),
     Payout: paths.payout(':payoutId'),
+    ListingEditor: { path: 'listings/:vehicleId?', alias: ['listings/new'] },
+    CarSchedule: {
+      path: 'listings/:vehicleId/schedule',
+      // A link could carry any text as its day, so it always opens at today.
+      parse: { day: () => undefined },
+    },
+    Fleet: 'fleet',
     Payouts: paths.payouts,
     Licence: paths.licence,
     Cards: paths.cards,

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { Vehicle } from '@domain/records/cars';
 import type { SupportCase } from '@domain/records/support';
+import type { Day } from '@domain/zones';
 
 type OnTrip = { bookingId: string };
 type OnCar = { vehicleId: string };
@@ -54,7 +55,7 @@ export type Routes = {
 
   // listing
   ListingEditor: { vehicleId?: string; copyOf?: string } | undefined;
-  CarSchedule: OnCar;
+  CarSchedule: OnCar & { day?: Day };
   Fleet: undefined;
 
   // hosting

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { CheckedListing, ListingForm } from '@domain/listing/form';
+import type { Refusal } from '@domain/refusal';
+import { toast } from '@/helpers/toast';
+import { useFormat } from '@/hooks/useFormat';
+import { useFieldFinder } from './useFieldFinder';
+import { useListingDraft } from './useListingDraft';
+import { useOwnCar } from './useOwnCar';
+import { usePublish } from './usePublish';
+import type { EditorSubject } from './useStartingForm';
+
+const isAboutPairing = ({ code }: Refusal) =>
+  ['pairingNeeded', 'pairingFailed', 'deviceTaken'].includes(code);
+
+export function useListingEditor(subject: EditorSubject, start: ListingForm) {
+  const { t } = useTranslation('listing');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const car = useOwnCar(subject.vehicleId).data ?? null;
+  const { id, form, forget, ...draft } = useListingDraft(subject, start);
+  const finder = useFieldFinder();
+  const { run, preview, busy, refusal } = usePublish(id, car);
+
+  async function save(listing: CheckedListing) {
+    const outcome = await run(listing);
+    if (outcome.ok) {
+      forget();
+      toast(t(car ? 'editor.saved' : 'editor.published'));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } else if (isAboutPairing(outcome.refusal)) {
+      form.setError('pairingCode', {
+        message: format.refusal(outcome.refusal),
+      });
+      await finder.scrollToFirst(['pairingCode']);
+    }
+  }
+
+  const ifValid = (then: (listing: CheckedListing) => unknown) =>
+    form.handleSubmit(then, errors =>
+      finder.scrollToFirst(Object.keys(errors)),
+    );
+
+  return {
+    ...draft,
+    car,
+    form,
+    finder,
+    busy,
+    refusal: refusal && !isAboutPairing(refusal) ? refusal : null,
+    save: ifValid(save),
+    preview: ifValid(preview),
+  };
+}
