@@ -65,6 +65,7 @@ export type Routes = {
 
   // claims
   Evidence: OnTrip;
+  FileClaim: OnTrip;
   Claim: { claimId: string };
   Condition: OnCar;
 
