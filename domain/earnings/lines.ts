@@ -14,6 +14,9 @@ export const noLines: EarningLines = {
 
 export const totalOf = (lines: EarningLines) => sum(Object.values(lines));
 
+export const sumLines = (all: EarningLines[]) =>
+  mapValues(noLines, (_, part) => sumBy(all, lines => lines[part]));
+
 export const linesLess = (lines: EarningLines, taken: EarningLines) =>
   mapValues(lines, (amount, part) => amount - taken[part]);
 

@@ -1,3 +1,4 @@
+import type { Period } from '../earnings/periods';
 import { limits } from '../limits';
 import type { LedgerEntry } from '../records/payments';
 import { query } from './query';
@@ -38,7 +39,7 @@ export const checkOutsToReview = (hostId: string, limit: number) =>
   });
 
 /** Up to a year of months, in as many currencies as the host may have cars. */
-export const earningMonthsOf = (hostId: string, first: string, last: string) =>
+export const earningMonthsOf = (hostId: string, { first, last }: Period) =>
   query('earningMonths', {
     where: [
       ['hostId', '==', hostId],
@@ -82,6 +83,15 @@ export const payoutsOfHost = (hostId: string, limit: number) =>
     limit,
   });
 
+export const aFailedPayoutOf = (hostId: string) =>
+  query('payouts', {
+    where: [
+      ['hostId', '==', hostId],
+      ['status', '==', 'failed'],
+    ],
+    limit: 1,
+  });
+
 /** For the support desk: the one that has failed longest comes first. */
 export const failedPayouts = (limit: number) =>
   query('payouts', {
@@ -91,7 +101,7 @@ export const failedPayouts = (limit: number) =>
   });
 
 export const ledgerPageOfHost = (
-  scope: { hostId: string; currency: string; first: string; last: string },
+  scope: Period & { hostId: string; currency: string },
   after: LedgerEntry | undefined,
   limit: number,
 ) =>

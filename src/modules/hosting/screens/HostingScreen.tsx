@@ -1,11 +1,34 @@
-import { useTranslation } from 'react-i18next';
-import { PlainPage } from '@/components/Page/PlainPage';
+import { Loaded } from '@/components/Loaded/Loaded';
+import { GreenPage } from '@/components/Page/GreenPage';
+import { Agenda } from '../components/Agenda';
+import { Greeting } from '../components/Greeting';
+import { Invitation } from '../components/Invitation';
+import { MoneyTiles } from '../components/MoneyTiles';
+import { ListCarButton, YourCars } from '../components/YourCars';
+import { useDashboard } from '../hooks/useDashboard';
 
 export function HostingScreen() {
-  const { t } = useTranslation();
+  const source = useDashboard();
+  const isNew = source.data?.cars.length === 0 && !source.data.balance;
   return (
-    <PlainPage title={t('tabs.hosting')} root>
-      {null}
-    </PlainPage>
+    <GreenPage
+      root
+      hero={<Greeting dashboard={source.data} />}
+      footer={isNew && <ListCarButton kind="primary" />}
+    >
+      <Loaded source={source}>
+        {dashboard =>
+          isNew ? (
+            <Invitation />
+          ) : (
+            <>
+              <Agenda dashboard={dashboard} />
+              <MoneyTiles dashboard={dashboard} />
+              <YourCars cars={dashboard.cars} />
+            </>
+          )
+        }
+      </Loaded>
+    </GreenPage>
   );
 }
