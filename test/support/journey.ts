@@ -43,7 +43,7 @@ export const test = base.extend({
       async (
         person,
         path = '',
-        { phone = {}, expectedErrors = null, ...options } = {},
+        { phone = {}, role = null, expectedErrors = null, ...options } = {},
       ) => {
         const signInToken =
           person && (await world.server.auth.createCustomToken(person.id));
@@ -52,6 +52,13 @@ export const test = base.extend({
           signInToken,
           ...phone,
         });
+        // What the phone would have kept from the toggle on Profile.
+        const kept = Object.entries(
+          role ? { ownerId: person.id, drafts: { role } } : {},
+        ).map(([key, each]) => ({
+          name: `kerbkey.${key}`,
+          value: JSON.stringify(each),
+        }));
         const context = await browser.newContext({
           ...phoneContext,
           deviceScaleFactor,
@@ -61,7 +68,7 @@ export const test = base.extend({
             origins: [
               {
                 origin: stack.url,
-                localStorage: [{ name: 'dev.phone', value }],
+                localStorage: [{ name: 'dev.phone', value }, ...kept],
               },
             ],
           },

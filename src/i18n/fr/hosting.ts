@@ -16,7 +16,8 @@ export const hosting = {
     earn: 'Gardez {{percent}} % de votre prix',
     earnHint: 'Versés sur votre compte {{wait}} après chaque trajet.',
     schedule: 'Louez quand ça vous arrange',
-    scheduleHint: 'Bloquez des créneaux, validez chaque demande ou faites une pause.',
+    scheduleHint:
+      'Bloquez des créneaux, validez chaque demande ou faites une pause.',
     handover: 'Pas besoin de rendez-vous',
     handoverHint: 'Le locataire ouvre avec son téléphone ou une boîte à clés.',
     evidence: 'Vérifiez son état au retour',

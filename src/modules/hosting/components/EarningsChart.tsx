@@ -32,7 +32,10 @@ export function EarningsChart({ view }: { view: EarningsView }) {
               grow
               accessible
               role="img"
-              aria-label={`${monthName(month)}: ${money(earned, view.currency)}`}
+              aria-label={`${monthName(month)}: ${money(
+                earned,
+                view.currency,
+              )}`}
             >
               <View style={styles.track}>
                 <View

@@ -21,7 +21,12 @@ export function Greeting({ dashboard }: { dashboard: Dashboard | undefined }) {
   return (
     <Row>
       <Column gap={2} grow>
-        <Text role="heading" variant="display" colour="onBrand" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="display"
+          colour="onBrand"
+          numberOfLines={2}
+        >
           {t('greeting.hello', { name: me.displayName.split(' ')[0] })}
         </Text>
         <Text colour="onBrandMuted">

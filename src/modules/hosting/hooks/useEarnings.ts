@@ -39,7 +39,8 @@ export function useEarnings() {
 
   function viewOf(all: EarningMonth[]) {
     const currencies = uniq(all.map(each => each.currency)).sort();
-    const currency = currencies.find(each => each === chosenCurrency) ?? currencies[0];
+    const currency =
+      currencies.find(each => each === chosenCurrency) ?? currencies[0];
     if (!currency) {
       return null;
     }
