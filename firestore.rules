@@ -84,6 +84,9 @@ service cloud.firestore {
     match /vehicles/{id} {
       allow read: if true;
     }
+    match /carCounts/{id} {
+      allow read: if true;
+    }
     match /vehicleSecrets/{id} {
       allow read: if isUser(resource.data.hostId);
     }

@@ -10,6 +10,7 @@ const FOLDER = 'domain/queries';
 const unindexed: [Collection, string][] = [
   ['answers', 'result'],
   ['bookings', 'payments'],
+  ['carCounts', 'cells'],
   ['earningMonths', 'carNames'],
   ['earningMonths', 'cars'],
   ['messages', 'text'],
