@@ -4,6 +4,7 @@ import type { ActionName, InputOf } from '@domain/api';
 import { isUncertain, refusalOf } from '@/services/failure';
 import { useAppDispatch } from '@/store/hooks';
 import { perform } from '@/store/outside';
+import { session } from '@/store/session';
 import { useTask } from './useTask';
 
 /**
@@ -27,6 +28,8 @@ export function useAction<Name extends ActionName>(action: Name) {
         openRequest.current = null;
       }
       throw error;
+    } finally {
+      dispatch(session.actions.acted(Date.now()));
     }
   });
 }

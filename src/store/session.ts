@@ -7,9 +7,11 @@ type Session = {
   online: boolean;
   /** How far the server's clock is ahead of the phone's. */
   clockSkew: number;
+  /** When the user last set off an action; one-off reads from before are stale. */
+  actedAt: number;
 };
 
-const initialState: Session = { online: true, clockSkew: 0 };
+const initialState: Session = { online: true, clockSkew: 0, actedAt: 0 };
 
 export const session = createSlice({
   name: 'session',
@@ -20,6 +22,9 @@ export const session = createSlice({
     },
     networkChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
+    },
+    acted(state, { payload }: PayloadAction<number>) {
+      state.actedAt = payload;
     },
     clockCompared(state, { payload }: PayloadAction<number>) {
       // Smaller differences are network delay, and not worth a render.
