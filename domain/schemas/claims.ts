@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { limits } from '../limits';
 import { damageAngles, filedTypes } from '../records/claims';
-import { amountField, idField, noteField } from './fields';
+import { amountField, idField, noteField, typedMoneyField } from './fields';
 
 const angleField = Joi.valid(...damageAngles);
 const photosField = Joi.array()
@@ -28,3 +28,12 @@ export const markFields = {
   note: noteField,
   photoUrl: idField.allow(null),
 };
+
+// Until it is sent, a form's `photoUrls` are the ids of its queued uploads.
+
+export const claimForm = (currency: string) =>
+  Joi.object({ ...claimFields, amount: typedMoneyField(() => currency) });
+
+export const contestForm = Joi.object(contestFields);
+
+export const markForm = Joi.object(markFields);
