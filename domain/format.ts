@@ -27,6 +27,21 @@ export type TimeStyle = keyof typeof timeStyles;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+function newFormat(locale: string, timeZone: string, style: TimeStyle) {
+  const options: Intl.DateTimeFormatOptions = timeStyles[style];
+  // A 24-hour clock pads its hour, so that 09:00 is not taken for the evening.
+  const isPadded =
+    options.hour &&
+    new Intl.DateTimeFormat(locale, { ...clock, timeZone: 'UTC' })
+      .format(13 * HOUR)
+      .includes('13');
+  return new Intl.DateTimeFormat(locale, {
+    ...options,
+    ...(isPadded && { hour: '2-digit' }),
+    timeZone,
+  });
+}
+
 function offsetLabel(offset: number) {
   const hours = Math.trunc(Math.abs(offset) / HOUR);
   const minutes = (Math.abs(offset) % HOUR) / MINUTE;
@@ -41,9 +56,7 @@ export function formatTime(
   locale: string,
 ) {
   const key = `${locale} ${zone} ${style}`;
-  const format =
-    formats.get(key) ??
-    new Intl.DateTimeFormat(locale, { ...timeStyles[style], timeZone: zone });
+  const format = formats.get(key) ?? newFormat(locale, zone, style);
   formats.set(key, format);
   const repeats =
     'hour' in timeStyles[style] &&

@@ -77,24 +77,32 @@ export function parseMoney(text: string, currency: string): Parsed {
   if (/[-−–(]/.test(label)) {
     return { problem: 'negative' };
   }
-  // A sign may carry its country, as in US$, A$ or R$.
-  const [, country = '', sign = ''] = /^([A-Z]{0,2})(\W)$/.exec(label) ?? [];
+  // A sign may carry its country, as in US$, $US or R$.
+  const [, prefix = '', sign = '', suffix = ''] =
+    /^([A-Z]{0,2})(\W)([A-Z]{2})?$/.exec(label) ?? [];
   const ownSign =
-    currency.includes(country) && currenciesBySign[sign]?.test(currency);
+    currency.includes(prefix + suffix) &&
+    currenciesBySign[sign]?.test(currency);
   if (label !== '' && !ownSign) {
     const namesMoney = isCurrency(label) || sign in currenciesBySign;
     return { problem: namesMoney ? 'otherCurrency' : 'notANumber' };
   }
-  return parseDigits(number, digitsOf(currency));
+  return parseDigits(number, currency);
 }
 
 // Groups of three, or India's twos before a last three, with one separator.
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
-function parseDigits(number: string, digits: number): Parsed {
+function parseDigits(number: string, currency: string): Parsed {
+  const digits = digitsOf(currency);
   const [, whole = '', point, fraction = ''] =
     /^(.*)([.,])(\d*)$/.exec(number) ?? [];
-  const canBeWhole = /^\d+$/.test(number) || GROUPED.test(number);
+  // Where prices have three decimals, 1.250 is one and a quarter.
+  // Iraq's have none in practice.
+  const isUsualDecimal =
+    digits === 3 && currency !== 'IQD' && /^\d+\.\d{3}$/.test(number);
+  const canBeWhole =
+    /^\d+$/.test(number) || (GROUPED.test(number) && !isUsualDecimal);
   const canBeDecimal =
     point !== undefined &&
     !whole.includes(point) &&
