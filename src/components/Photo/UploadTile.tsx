@@ -61,12 +61,12 @@ export function UploadTile({ label, uploadId, wrong, onPress, style }: Props) {
         <>
           <Picture uri={upload.uri} style={styles.picture} />
           <Gradient kind="darkBottom" style={styles.shade} />
-          <View style={styles.state}>
-            <UploadBadge state={upload.state} />
-          </View>
           <Text variant="row" colour="onBrand" style={styles.caption}>
             {label}
           </Text>
+          <View style={styles.state}>
+            <UploadBadge state={upload.state} />
+          </View>
         </>
       ) : (
         <>
