@@ -4,12 +4,11 @@ import { findBestLanguageTag, getCountry } from 'react-native-localize';
 import { once } from 'es-toolkit';
 import { formatTime, languageOf, type TimeStyle } from '@domain/format';
 import { formatMoney } from '@domain/money';
+import { KM_PER_MILE } from '@domain/readings';
 import { languages } from '@domain/records/people';
 import type { Refusal } from '@domain/refusal';
 import { DAY, HOUR, MINUTE } from '@domain/time';
 import { useAppSelector } from '@/store/hooks';
-
-export const KM_PER_MILE = 1.609344;
 
 const phone = once(() => ({
   language: languageOf(findBestLanguageTag(languages)?.languageTag ?? ''),
