@@ -1,5 +1,6 @@
 import { paths } from '@domain/paths';
 import { HOUR } from '@domain/time';
+import { addClaim } from '@dev/world/claims';
 import { claimedTrip, lateTrip } from '../support/claims';
 import { setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
@@ -96,14 +97,19 @@ scene(
     const host = await world.person({
       displayName: 'Maximiliana Featherstonehaugh-Cholmondeley',
     });
-    const { renter, claimId } = await claimedTrip(
-      world,
-      { host },
-      { amount: 12_345_678 },
+    const earlier = await claimedTrip(world, { host });
+    await earlier.accept();
+    const renter = await world.person();
+    const booking = await world.checkOut(
+      await world.checkIn(await world.book(renter, earlier.car)),
     );
-    const page = await open(renter, paths.claim(claimId));
-    await shown(page, /Accept or contest by/).waitFor();
-    await show(page, 'claims-answer');
+    const claim = await addClaim(world, booking, { amount: 12_345_678 });
+    const page = await open(renter, paths.claim(claim.id));
+    await page
+      .getByRole('img', { name: 'Known damage: Left side' })
+      .locator('img')
+      .waitFor();
+    await show(page, 'claims-answer', { tall: 1500 });
     await tap(page, 'Contest');
     await show(page, 'claims-contest');
     await tap(page, 'Not now');
@@ -133,4 +139,14 @@ scene('a French host waives a late charge', async ({ world, open, show }) => {
   await tap(page, 'Oui, les annuler');
   await shown(page, /Nous avons remboursé/).waitFor();
   await show(page, 'claims-waived');
+});
+
+scene('a car before its first trip', async ({ world, open, show }) => {
+  const { host, booking } = await world.trip('confirmed');
+  const page = await open(host, paths.evidence(booking.id));
+  await shown(page, /once the renter has checked in/).waitFor();
+  await show(page, 'claims-evidence-empty');
+  await tap(page, /Condition history/);
+  await shown(page, 'No inspections yet').waitFor();
+  await show(page, 'claims-condition-empty');
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { damageAngles } from '@domain/records/claims';
+import { union } from 'es-toolkit';
+import { damageAngles, type DamageAngle } from '@domain/records/claims';
 import type { Booking } from '@domain/records/trips';
 import { Callout } from '../Callout/Callout';
 import { Column } from '../Layout/Layout';
@@ -8,8 +9,14 @@ import { AnglePhotos } from './AnglePhotos';
 import { useAngleName, useInspectionShots } from './shots';
 import { TripReadings } from './TripReadings';
 
+type Props = {
+  booking: Booking;
+  /** The angle that is in question, to be shown before the rest. */
+  first?: DamageAngle | null;
+};
+
 /** A trip's check-in beside its check-out. Both parties and support see the same. */
-export function EvidencePairs({ booking }: { booking: Booking }) {
+export function EvidencePairs({ booking, first }: Props) {
   const { t } = useTranslation('claims');
   const angleName = useAngleName();
   const shotsOf = useInspectionShots();
@@ -34,7 +41,7 @@ export function EvidencePairs({ booking }: { booking: Booking }) {
         />
       )}
       <TripReadings booking={booking} />
-      {damageAngles
+      {union(first ? [first] : [], damageAngles)
         .filter(angle => shotsOf(booking, angle).length > 0)
         .map(angle => (
           <Section

@@ -59,14 +59,17 @@ export function TripReadings({ booking }: { booking: Booking }) {
       <TwoAcross>
         {inspectionKinds.map(kind => {
           const evidence = evidenceOf(booking, kind);
+          const replaced = kind === 'checkin' && correction && styles.replaced;
           return (
             evidence && (
               <Column key={kind} gap={2}>
                 <StepLabel kind={kind} />
-                <Text variant="row">
+                <Text variant="row" style={replaced}>
                   {format.distance(evidence.odometerKm)}
                 </Text>
-                <Text variant="row">{level(evidence)}</Text>
+                <Text variant="row" style={replaced}>
+                  {level(evidence)}
+                </Text>
                 <Text variant="meta" colour="muted">
                   {format.time(evidence.at, timezone, 'shortMoment')}
                 </Text>
@@ -92,6 +95,7 @@ export function TripReadings({ booking }: { booking: Booking }) {
 }
 
 const useStyles = themedStyles(palette => ({
+  replaced: { color: palette.muted, textDecorationLine: 'line-through' },
   usage: {
     paddingBottom: 12,
     borderBottomWidth: 1,

@@ -32,7 +32,7 @@ export function InspectedTrip({ booking, angle, onMark }: Props) {
         </Column>
         <IconButton
           on="tint"
-          icon="pin-outline"
+          icon="add"
           label={t('condition.markFrom', { date })}
           onPress={onMark}
         />

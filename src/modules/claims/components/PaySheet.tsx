@@ -15,7 +15,7 @@ export function PaySheet({ claim, onClose }: Props) {
   const { t } = useTranslation('claims');
   const { cards } = useMe();
   const can = useClaimMoves(claim);
-  const [{ id: claimId, amount, currency, tries, stage }] = useState(claim);
+  const [{ id: claimId, amount, currency, tries }] = useState(claim);
   const [cardId, setCardId] = useState(cards[0]?.id ?? null);
   const paying = useAction(can('accept') ? 'claim.accept' : 'claim.pay');
   const money = { amount: useFormat().money(amount, currency) };
@@ -30,7 +30,7 @@ export function PaySheet({ claim, onClose }: Props) {
 
   const busy = paying.busy || isCharging;
   const wasDeclined = !busy && can('pay') && claim.tries > tries;
-  const words = stage === 'awaitingRenter' ? 'accept' : 'settle';
+  const words = claim.declinedAt ? 'settle' : 'accept';
   return (
     <ConfirmSheet
       title={t(`answer.${words}Title`)}

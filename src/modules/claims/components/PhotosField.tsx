@@ -28,18 +28,20 @@ function QueuedPhoto({ uploadId, number, onReplace, onRemove }: PhotoProps) {
   const refusal = useUpload(uploadId)?.refusal;
   return (
     <>
-      <UploadTile
-        label={t('photos.numbered', { number })}
-        uploadId={uploadId}
-        onPress={onReplace}
-      />
-      <View style={styles.remove}>
-        <IconButton
-          on="photo"
-          icon="trash-outline"
-          label={t('photos.remove', { number })}
-          onPress={onRemove}
+      <View>
+        <UploadTile
+          label={t('photos.numbered', { number })}
+          uploadId={uploadId}
+          onPress={onReplace}
         />
+        <View style={styles.remove}>
+          <IconButton
+            on="photo"
+            icon="trash-outline"
+            label={t('photos.remove', { number })}
+            onPress={onRemove}
+          />
+        </View>
       </View>
       {refusal && <FieldError error={format.refusal(refusal)} />}
     </>
@@ -103,5 +105,5 @@ export function PhotosField({
 }
 
 const styles = StyleSheet.create({
-  remove: { position: 'absolute', top: 0, right: 0 },
+  remove: { position: 'absolute', bottom: 2, right: 2 },
 });

@@ -35,7 +35,7 @@ function ClaimWithTrip({ claim }: { claim: Claim }) {
           {claim.type === 'damage' && <KnownDamage booking={booking} />}
           {claim.type !== 'late' && (
             <Section title={t('evidence.title')} icon="camera-outline">
-              <EvidencePairs booking={booking} />
+              <EvidencePairs booking={booking} first={claim.angle} />
             </Section>
           )}
           {party && <ClaimHelp claim={claim} party={party} />}

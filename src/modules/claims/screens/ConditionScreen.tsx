@@ -39,7 +39,7 @@ function ConditionPage({ car }: { car: Vehicle }) {
       title={t('condition.title')}
       footer={
         <Button
-          icon="pin-outline"
+          icon="add"
           label={t('condition.mark')}
           onPress={() => setMarking({ booking: latest })}
         />
