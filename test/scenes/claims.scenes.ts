@@ -51,16 +51,18 @@ scene(
     await tap(page, 'Cancel');
 
     await tap(page, /Condition history/);
+    await tap(page, 'Mark as repaired: Small dent in the tailgate');
+    await show(page, 'claims-repair');
+    await tap(page, 'Yes, repaired');
+    await shown(page, /^Repaired /).waitFor();
     await tap(page, 'Left side', 'radio');
     await tap(page, 'Mark damage');
     await page.getByLabel('What is it?').fill('Scuff on the rear wheel arch');
     await tap(page, 'Left side at check-in', 'checkbox');
     await show(page, 'claims-mark-damage');
     await tap(page, 'Save mark');
-    await tap(page, 'Mark as repaired: Small dent in the tailgate');
-    await show(page, 'claims-repair');
-    await tap(page, 'Yes, repaired');
-    await shown(page, /^Repaired /).waitFor();
+    await shown(page, 'Damage marked').waitFor();
+    await shown(page, 'Damage marked').waitFor({ state: 'hidden' });
     await show(page, 'claims-condition', { tall: 1100 });
     await tap(page, 'Back');
 
@@ -87,7 +89,6 @@ scene(
     await tap(page, 'Accept check-out');
     await tap(page, 'Yes, accept');
     await shown(page, /No new damage or fuel claim/).waitFor();
-    await show(page, 'claims-review-closed');
   },
 );
 

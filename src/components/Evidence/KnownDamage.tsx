@@ -6,7 +6,7 @@ import { RuledCard } from '../Card/Card';
 import { Picture } from '../Photo/Photo';
 import { Section } from '../Section/Section';
 import { Text } from '../Text/Text';
-import { DamageRow } from './DamageRow';
+import { MarkEntry } from './MarkEntry';
 import type { ShotFrame } from './shots';
 
 /** The photo may come from another trip, so the server hands it over by name. */
@@ -38,7 +38,7 @@ export function KnownDamage({ booking }: { booking: Booking }) {
       <Text colour="muted">{t('damage.knownHint')}</Text>
       <RuledCard>
         {data.map(mark => (
-          <DamageRow
+          <MarkEntry
             key={mark.id}
             mark={mark}
             zone={booking.timezone}

@@ -7,9 +7,10 @@ import type { DamageMark } from '@domain/records/claims';
 import { Badge } from '@/components/Badge/Badge';
 import { Button } from '@/components/Button/Button';
 import { RuledCard } from '@/components/Card/Card';
-import { DamageRow } from '@/components/Evidence/DamageRow';
+import { MarkEntry } from '@/components/Evidence/MarkEntry';
 import { Row } from '@/components/Layout/Layout';
 import { Loaded } from '@/components/Loaded/Loaded';
+import { ShowMore } from '@/components/Loaded/ShowMore';
 import { PrivatePhoto } from '@/components/Photo/Photo';
 import { Section } from '@/components/Section/Section';
 import { ConfirmSheet } from '@/components/Sheet/ConfirmSheet';
@@ -57,7 +58,7 @@ function Repair({ mark, zone }: { mark: DamageMark; zone: string }) {
 
 /** The host's own list of a car's damage, standing and repaired. */
 export function CarDamage({ car }: { car: Vehicle }) {
-  const { t } = useTranslation(['claims', 'common']);
+  const { t } = useTranslation('claims');
   const list = usePagedList(limit => damageOfCar(car.id, car.hostId, limit), {
     first: 5,
   });
@@ -70,7 +71,7 @@ export function CarDamage({ car }: { car: Vehicle }) {
           ) : (
             <RuledCard>
               {marks.map(mark => (
-                <DamageRow
+                <MarkEntry
                   key={mark.id}
                   mark={mark}
                   zone={car.timezone}
@@ -81,21 +82,13 @@ export function CarDamage({ car }: { car: Vehicle }) {
                   <Row>
                     <Repair mark={mark} zone={car.timezone} />
                   </Row>
-                </DamageRow>
+                </MarkEntry>
               ))}
             </RuledCard>
           )
         }
       </Loaded>
-      {(list.hasMore || list.loadingMore) && (
-        <Button
-          kind="quiet"
-          small
-          label={t('common:showMore')}
-          busy={list.loadingMore}
-          onPress={list.loadMore}
-        />
-      )}
+      <ShowMore list={list} />
     </Section>
   );
 }

@@ -15,7 +15,7 @@ type Props = {
   children?: ReactNode;
 };
 
-export function DamageRow({ mark, zone, renderPhoto, children }: Props) {
+export function MarkEntry({ mark, zone, renderPhoto, children }: Props) {
   const { t } = useTranslation('claims');
   const format = useFormat();
   const where = useAngleName()(mark.angle);
