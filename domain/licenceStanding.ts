@@ -8,10 +8,17 @@ const EXPIRY_WARNING = 30 * DAY;
 export const hasPassed = (day: Day, now: number) =>
   day < dayOf(now - 12 * HOUR, 'UTC');
 
-export type LicenceStanding = ReturnType<typeof licenceStanding>;
+export type LicenceStanding =
+  | Licence['status']
+  | 'none'
+  | 'expiring'
+  | 'expired';
 
 /** What its owner most needs to know about a licence. */
-export function licenceStanding(licence: Licence | null, now: number) {
+export function licenceStanding(
+  licence: Licence | null,
+  now: number,
+): LicenceStanding {
   if (!licence) {
     return 'none';
   }

@@ -8,6 +8,7 @@ import { KM_PER_MILE } from '@domain/readings';
 import { languages } from '@domain/records/people';
 import type { Refusal } from '@domain/refusal';
 import { DAY, HOUR, MINUTE } from '@domain/time';
+import type { Day } from '@domain/zones';
 import { useAppSelector } from '@/store/hooks';
 
 const phone = once(() => ({
@@ -24,9 +25,9 @@ export function useFormat() {
   const { t } = useTranslation(['common', 'refusals']);
   const language = useLanguageChoice();
   return useMemo(() => {
-    const { country } = phone();
+    const { country = '' } = phone();
     const locale = [language, country].filter(Boolean).join('-');
-    const usesMiles = ['US', 'GB', 'LR', 'MM'].includes(country ?? '');
+    const usesMiles = ['US', 'GB', 'LR', 'MM'].includes(country);
     const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
     const number = (value: number) => numbers.format(value);
     const money = (amount: number, currency: string) =>
@@ -35,10 +36,12 @@ export function useFormat() {
       formatTime(at, zone, style, locale);
     return {
       locale,
+      country,
       usesMiles,
       number,
       money,
       time,
+      day: (day: Day) => time(Date.parse(day), 'UTC', 'fullDate'),
       /** Rounds up to the minute: `1 d 2 h`, `45 min`. */
       duration(length: number) {
         const whole = Math.ceil(Math.max(length, 0) / MINUTE) * MINUTE;

@@ -10,6 +10,7 @@ import { searchScreens } from '@/modules/search/navigation';
 import { supportScreens } from '@/modules/support/navigation';
 import { tripsScreens } from '@/modules/trips/navigation';
 import { UploadWorker } from '@/providers/UploadWorker';
+import { useOpeningLink } from './heldLink';
 import type { Screens } from './routes';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
@@ -31,7 +32,7 @@ const screens: Screens = {
 /** Everything that a signed-in user can reach. */
 export function MemberNavigator() {
   return (
-    <StackNavigator screens={screens}>
+    <StackNavigator screens={screens} openingLink={useOpeningLink()}>
       <UploadWorker />
       <NoticeWorker />
     </StackNavigator>

@@ -1,24 +1,69 @@
-import { Loaded } from '@/components/Loaded/Loaded';
-import { MeContext } from '@/hooks/useMe';
+import { useEffect } from 'react';
+import { useDraft } from '@/hooks/useDraft';
+import { MeContext, useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
-import { signedOutScreens } from '@/modules/account/navigation';
+import { useIsOutdated } from '@/modules/account/hooks/useIsOutdated';
+import { useLocaleInStep } from '@/modules/account/hooks/useLocaleInStep';
+import { licenceStep } from '@/modules/account/licenceStep';
+import {
+  detailsStepScreens,
+  licenceStepScreens,
+  signedOutScreens,
+} from '@/modules/account/navigation';
+import { OpeningScreen } from '@/modules/account/screens/OpeningScreen';
+import { OutdatedScreen } from '@/modules/account/screens/OutdatedScreen';
+import { WelcomeScreen } from '@/modules/account/screens/WelcomeScreen';
+import { useBackend } from '@/providers/outside';
+import { endSession } from '@/services/session.service';
 import { useAppSelector } from '@/store/hooks';
+import { useHeldLinks } from './heldLink';
 import { MemberNavigator } from './MemberNavigator';
 import { StackNavigator } from './StackNavigator';
 
-export function RootNavigator() {
-  const userId = useAppSelector(state => state.session.userId);
-  const me = useRecord('users', userId, { keep: true });
-  if (!userId) {
-    return <StackNavigator screens={signedOutScreens} />;
+function SignedIn() {
+  const me = useMe();
+  const [asksForLicence] = useDraft(licenceStep);
+  useLocaleInStep();
+  if (me.termsAcceptedAt === null) {
+    return <StackNavigator screens={detailsStepScreens} />;
   }
-  return (
-    <Loaded source={me}>
-      {user => (
-        <MeContext value={user} key={user.id}>
-          <MemberNavigator />
-        </MeContext>
-      )}
-    </Loaded>
+  return asksForLicence && !me.licence ? (
+    <StackNavigator screens={licenceStepScreens} />
+  ) : (
+    <MemberNavigator />
+  );
+}
+
+export function RootNavigator() {
+  const backend = useBackend();
+  const userId = useAppSelector(state => state.session.userId);
+  const welcomed = useAppSelector(state => state.preferences.welcomed);
+  const me = useRecord('users', userId, { keep: true });
+  const isOutdated = useIsOutdated();
+  useHeldLinks();
+
+  const isDeleted = !!userId && me.data === null;
+  useEffect(() => {
+    if (isDeleted) {
+      void endSession(backend);
+    }
+  }, [backend, isDeleted]);
+
+  if (isOutdated) {
+    return <OutdatedScreen />;
+  }
+  if (!userId) {
+    return welcomed ? (
+      <StackNavigator screens={signedOutScreens} />
+    ) : (
+      <WelcomeScreen />
+    );
+  }
+  return me.data ? (
+    <MeContext value={me.data} key={me.data.id}>
+      <SignedIn />
+    </MeContext>
+  ) : (
+    <OpeningScreen refusal={me.refusal} retry={me.retry} />
   );
 }

@@ -40,16 +40,27 @@ function useNavigationTheme() {
 type Props = {
   /** The first is where the stack starts. */
   screens: Screens;
+  /** Gives the link to start at. Without it, the stack starts at its first screen. */
+  openingLink?: (() => string | Promise<string | null>) | null;
   /** Parts that outlive any screen, yet navigate. */
   children?: ReactNode;
 };
 
-export function StackNavigator({ screens, children }: Props) {
+export function StackNavigator({ screens, openingLink, children }: Props) {
   const prefixes = useBackend().settings.linkPrefixes;
+  const routes = Object.keys(screens)
+    .slice(0, 1)
+    .map(name => ({ name }));
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
-      linking={{ enabled: 'Tabs' in screens, prefixes, config: linkConfig }}
+      initialState={openingLink ? undefined : { routes }}
+      linking={{
+        enabled: 'Tabs' in screens,
+        prefixes,
+        config: linkConfig,
+        getInitialURL: () => openingLink?.(),
+      }}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { PlatformProof } from '@domain/api/account';
 import type { Vehicle } from '@domain/records/cars';
 import type { SupportCase } from '@domain/records/support';
 import type { Day } from '@domain/zones';
@@ -21,7 +22,12 @@ export type Routes = {
 
   // account
   SignIn: undefined;
+  Code: { email: string; proof: PlatformProof | null };
+  DetailsStep: undefined;
+  LicenceStep: undefined;
   Licence: undefined;
+  LicenceEditor: undefined;
+  BlockedPeople: undefined;
   Person: { userId: string };
   DeleteAccount: undefined;
 

@@ -19,6 +19,7 @@ const inks = {
   quiet: 'brandText',
   /** For a green page. */
   white: 'brand',
+  quietWhite: 'onBrand',
 } satisfies Record<string, Colour>;
 
 export type ButtonProps = {
@@ -93,6 +94,7 @@ const useStyles = themedStyles(palette => ({
   danger: { borderWidth: 1.5, borderColor: palette.danger },
   quiet: {},
   white: { backgroundColor: palette.onBrand },
+  quietWhite: {},
   disabled: { opacity: 0.45 },
   unseen: { opacity: 0 },
   spinner: { position: 'absolute', inset: 0 },

@@ -72,7 +72,7 @@ export const account = {
     resent: 'A new code is on its way',
   },
   joining: {
-    title: 'Welcome to Kerbkey',
+    title: 'Welcome',
     details: 'About you',
     signedInAs: 'Signed in as {{email}}',
     accept: 'I accept the terms of use and the privacy policy',
@@ -81,8 +81,10 @@ export const account = {
   },
   details: {
     displayName: 'Name',
-    nameHint: 'Hosts and renters see this.',
+    displayNameChange: 'Change your name',
+    displayNameHint: 'Hosts and renters see this.',
     phone: 'Phone number',
+    phoneChange: 'Change your number',
     phoneHint: 'Only Kerbkey support sees this.',
     saved: 'Saved',
   },
@@ -110,9 +112,9 @@ export const account = {
       'After a change, you cannot see the pickup address or check in until we have verified your licence again.',
     none: {
       badge: 'Not added',
-      title: 'Add your licence',
+      title: 'No licence yet',
       text: 'You need it to book a car, but not to host one.',
-      action: 'Add licence',
+      action: 'Add your licence',
     },
     pending: {
       badge: 'Being checked',
@@ -147,7 +149,13 @@ export const account = {
   },
   profile: {
     role: 'Use Kerbkey as',
-    verifiedDriver: 'Verified driver',
+    standing: {
+      pending: 'Licence being checked',
+      verified: 'Verified driver',
+      rejected: 'Licence not accepted',
+      expiring: 'Licence expires soon',
+      expired: 'Licence expired',
+    },
     suspendedTitle: 'Your account is suspended',
     suspended: 'You cannot book or list cars. Ask support about it.',
     account: 'Account',

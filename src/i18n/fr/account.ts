@@ -76,7 +76,7 @@ export const account = {
     resent: 'Un nouveau code est en route',
   },
   joining: {
-    title: 'Bienvenue sur Kerbkey',
+    title: 'Bienvenue',
     details: 'Faisons connaissance',
     signedInAs: 'Compte : {{email}}',
     accept:
@@ -86,8 +86,10 @@ export const account = {
   },
   details: {
     displayName: 'Nom',
-    nameHint: 'Visible des hôtes et des locataires.',
+    displayNameChange: 'Modifier votre nom',
+    displayNameHint: 'Visible des hôtes et des locataires.',
     phone: 'Numéro de téléphone',
+    phoneChange: 'Modifier votre numéro',
     phoneHint: 'Seule l’assistance Kerbkey le voit.',
     saved: 'Enregistré',
   },
@@ -116,9 +118,9 @@ export const account = {
       'Après une modification, vous ne pourrez ni voir l’adresse ni prendre la voiture tant que votre permis n’aura pas été revérifié.',
     none: {
       badge: 'À ajouter',
-      title: 'Ajoutez votre permis',
+      title: 'Pas encore de permis',
       text: 'Il est nécessaire pour réserver une voiture, pas pour proposer la vôtre.',
-      action: 'Ajouter le permis',
+      action: 'Ajouter votre permis',
     },
     pending: {
       badge: 'En attente',
@@ -153,7 +155,13 @@ export const account = {
   },
   profile: {
     role: 'Utiliser Kerbkey comme',
-    verifiedDriver: 'Permis vérifié',
+    standing: {
+      pending: 'Permis en cours de vérification',
+      verified: 'Permis vérifié',
+      rejected: 'Permis refusé',
+      expiring: 'Permis bientôt expiré',
+      expired: 'Permis expiré',
+    },
     suspendedTitle: 'Votre compte est suspendu',
     suspended:
       'Vous ne pouvez ni réserver ni proposer de voiture. Contactez l’assistance.',

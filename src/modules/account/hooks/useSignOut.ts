@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { useForgetInstallation } from '@/hooks/useInstallation';
+import { useBackend, useDevice } from '@/providers/outside';
+import { endSession } from '@/services/session.service';
+
+/** Works offline too: nothing that fails here keeps a user signed in. */
+export function useSignOut() {
+  const backend = useBackend();
+  const device = useDevice();
+  const forgetInstallation = useForgetInstallation();
+  const [busy, setBusy] = useState(false);
+  async function run() {
+    setBusy(true);
+    await forgetInstallation();
+    await device.platformSignIn.forget().catch(device.reportCrash);
+    await endSession(backend);
+  }
+  return { run, busy };
+}
