@@ -3,6 +3,7 @@ import type { Booking } from '@domain/records/trips';
 import { reviewRoles } from '@domain/reviews';
 import { sideOf } from '@domain/threads';
 import { followCreated } from '@server/entryPoints';
+import { callerFor } from './people';
 import type { Stage } from './stage';
 
 type Author = { id: string };
@@ -12,7 +13,7 @@ type Author = { id: string };
 const stageTime = ({ server }: Stage) => Math.min(server.now(), Date.now());
 const asTimestamp = (time: number) => new Date(time) as unknown as number;
 
-/** Writes a message as its sender's app does, and runs what follows from it. */
+/** Reads the thread and writes in it as the app does, then runs what follows. */
 export async function message(
   stage: Stage,
   sender: Author,
@@ -21,7 +22,13 @@ export async function message(
 ) {
   const { server } = stage;
   const id = randomUUID();
-  const { last } = await server.db.need('threads', booking.id);
+  const { last, unreadBy } = await server.db.need('threads', booking.id);
+  if (last && unreadBy.includes(sender.id)) {
+    await callerFor(stage, sender.id)('thread.read', {
+      bookingId: booking.id,
+      upTo: last.sentAt,
+    });
+  }
   const sentAt = Math.max(stageTime(stage), (last?.sentAt ?? 0) + 1);
   await server.db.transact(async tx =>
     tx.set('messages', {

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { carName } from '@domain/format';
 import { rates } from '@domain/limits';
 import { paths } from '@domain/paths';
@@ -49,6 +50,9 @@ async function keepThread(work: Work, message: Message) {
   }
   const reader = otherParty(sideOf(before, message.senderId));
   const thread = withMessage(before, message);
+  if (isEqual(thread, before)) {
+    return;
+  }
   const side = thread[reader];
   work.set('threads', thread);
   if (side.unread.at(-1)?.id === before[reader].unread.at(-1)?.id) {
@@ -74,10 +78,10 @@ async function keepRate(work: Work, message: Message) {
     work.get('users', id),
     work.get('sendingLogs', id),
   ]);
-  if (!sender) {
+  const recent = withStamp(log?.recent ?? [], message, rates.message.most);
+  if (!sender || isEqual(recent, log?.recent)) {
     return;
   }
-  const recent = withStamp(log?.recent ?? [], message, rates.message.most);
   work.set('sendingLogs', { id, recent });
   // Worked out from `sentAt`, because the rules compare it with that same clock.
   const mutedUntil = muteAfter(recent);
@@ -86,6 +90,7 @@ async function keepRate(work: Work, message: Message) {
   }
 }
 
+/** A repeat writes nothing, so it does not contend with the next message. */
 export const followMessage = (run: Run, id: string) =>
   run.transact(async work => {
     const message = await work.get('messages', id);

@@ -29,25 +29,31 @@ export function TripReviews({ booking }: { booking: Booking }) {
   }
   return (
     <Section quiet title={t('review.section')}>
-      <Card>
-        {isInvited && (
-          <>
-            <Text variant="heading">{t(`review.prompt.${side}`)}</Text>
-            <Text colour="muted">{t('review.deadline', { time })}</Text>
-            <Button
-              kind="outline"
-              small
-              icon="star-outline"
-              label={t('review.write')}
-              onPress={() =>
-                navigation.navigate('Review', { bookingId: booking.id })
-              }
-            />
-          </>
-        )}
-        {theirs && <ReviewItem review={theirs} />}
-        {own.data && <OwnReview booking={booking} review={own.data} />}
-      </Card>
+      {isInvited && (
+        <Card>
+          <Text variant="heading">{t(`review.prompt.${side}`)}</Text>
+          <Text colour="muted">{t('review.deadline', { time })}</Text>
+          <Button
+            kind="outline"
+            small
+            icon="star-outline"
+            label={t('review.write')}
+            onPress={() =>
+              navigation.navigate('Review', { bookingId: booking.id })
+            }
+          />
+        </Card>
+      )}
+      {theirs && (
+        <Card>
+          <ReviewItem review={theirs} />
+        </Card>
+      )}
+      {own.data && (
+        <Card>
+          <OwnReview booking={booking} review={own.data} />
+        </Card>
+      )}
     </Section>
   );
 }

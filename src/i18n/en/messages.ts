@@ -18,7 +18,7 @@ export const messages = {
   thread: {
     openTrip: 'Opens the trip',
     firstWords:
-      'Say hello, or agree on the handover. What you write here stays with the trip, in case support needs it.',
+      'Messages stay with the trip, so what you agree here is on record.',
     today: 'Today',
     yesterday: 'Yesterday',
     message: 'Message',
@@ -28,7 +28,7 @@ export const messages = {
     tooLong_other: '{{count}} characters too long. The limit is {{most}}.',
     progress: {
       sending: 'Sending…',
-      failed: 'Not sent. Check your connection.',
+      failed: 'Not sent',
       refused: 'Not sent. You cannot message this person at the moment.',
     },
     discard: 'Delete',
@@ -121,7 +121,7 @@ export const messages = {
     },
     closed: {
       title: 'Reviews have closed',
-      text: 'A trip can be reviewed for 10 days after check-out.',
+      text: 'A trip can be reviewed in the 10 days after the car is returned.',
     },
     notOpen: {
       title: 'Nothing to review yet',

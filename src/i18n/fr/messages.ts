@@ -18,7 +18,7 @@ export const messages = {
   thread: {
     openTrip: 'Ouvre le trajet',
     firstWords:
-      'Dites bonjour ou organisez la remise de la voiture. Vos échanges restent liés au trajet, au cas où l’assistance en aurait besoin.',
+      'Les messages restent liés au trajet : vous gardez une trace de ce qui est convenu ici.',
     today: 'Aujourd’hui',
     yesterday: 'Hier',
     message: 'Message',
@@ -28,7 +28,7 @@ export const messages = {
     tooLong_other: '{{count}} caractères en trop. La limite est de {{most}}.',
     progress: {
       sending: 'Envoi…',
-      failed: 'Non envoyé. Vérifiez votre connexion.',
+      failed: 'Non envoyé',
       refused:
         'Non envoyé. Vous ne pouvez pas écrire à cette personne pour le moment.',
     },

@@ -4,17 +4,16 @@ import { Button } from '@/components/Button/Button';
 import { Callout } from '@/components/Callout/Callout';
 import { usePermission } from '../hooks/usePermission';
 
-/** Says when the system holds notifications back, and offers to mend it. */
-export function PermissionCallout({
-  evenIfGranted,
-}: {
-  evenIfGranted?: boolean;
-}) {
+/** Whether the system lets notifications through. The brief form speaks only if not. */
+export function PermissionCallout({ brief }: { brief?: boolean }) {
   const { t } = useTranslation('messages');
   const { permission, mend } = usePermission();
+  if (!permission) {
+    return null;
+  }
   if (permission === 'granted') {
     return (
-      evenIfGranted && (
+      !brief && (
         <Callout
           icon="checkmark-circle-outline"
           text={t('permission.granted')}
@@ -22,22 +21,22 @@ export function PermissionCallout({
       )
     );
   }
-  return (
-    permission && (
-      <Callout
-        tone={permission === 'denied' ? 'waiting' : 'brand'}
-        icon="notifications-off-outline"
-        title={t(`permission.${permission}.title`)}
-        text={t(`permission.${permission}.text`)}
-      >
-        <Button
-          small
-          label={t(`permission.${permission}.mend`)}
-          onPress={mend}
-          style={styles.mend}
-        />
-      </Callout>
-    )
+  const look = {
+    tone: permission === 'denied' ? 'waiting' : 'brand',
+    icon: 'notifications-off-outline',
+    title: t(`permission.${permission}.title`),
+  } as const;
+  return brief ? (
+    <Callout {...look} onPress={mend} />
+  ) : (
+    <Callout {...look} text={t(`permission.${permission}.text`)}>
+      <Button
+        small
+        label={t(`permission.${permission}.mend`)}
+        onPress={mend}
+        style={styles.mend}
+      />
+    </Callout>
   );
 }
 

@@ -20,7 +20,7 @@ import { Age } from './Age';
 function LastWords({ thread, unread }: { thread: Thread; unread: boolean }) {
   const { t } = useTranslation('messages');
   const me = useMe();
-  const unsent = useUnsent(thread.id)[0].at(-1);
+  const unsent = useUnsent(thread.id)[0].find(({ accepted }) => !accepted);
   if (unsent) {
     return (
       <Text colour="danger" numberOfLines={1} grow>

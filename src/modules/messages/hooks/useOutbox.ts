@@ -8,7 +8,7 @@ import { useTask } from '@/hooks/useTask';
 import { useBackend } from '@/providers/outside';
 import { writeOnce } from '@/services/evidence.service';
 
-export type Unsent = Pick<Message, 'id' | 'text'>;
+export type Unsent = Pick<Message, 'id' | 'text'> & { accepted?: true };
 type Progress = 'sending' | 'failed' | 'refused';
 
 const initial: Unsent[] = [];
@@ -23,19 +23,22 @@ export function useOutbox(bookingId: string, arrived: Message[]) {
   const backend = useBackend();
   const senderId = useMe().id;
   const [kept, setUnsent] = useUnsent(bookingId);
-  // A message may arrive after its sender has stopped waiting, or has quit.
+  const [progress, setProgress] = useState<Record<string, Progress>>({});
+  // One accepted just now holds its place until the live thread shows it.
   const unsent = useMemo(
-    () => differenceBy(kept, arrived, ({ id }) => id),
-    [kept, arrived],
+    () =>
+      differenceBy(kept, arrived, ({ id }) => id).filter(
+        ({ id, accepted }) => !accepted || id in progress,
+      ),
+    [kept, arrived, progress],
   );
   useEffect(() => {
     if (unsent.length < kept.length) {
       setUnsent(unsent);
     }
   }, [kept, unsent, setUnsent]);
-  const [progress, setProgress] = useState<Record<string, Progress>>({});
-  const write = useTask((message: Unsent) =>
-    writeOnce(backend, 'messages', { ...message, bookingId, senderId }),
+  const write = useTask(({ id, text }: Unsent) =>
+    writeOnce(backend, 'messages', { id, text, bookingId, senderId }),
   );
 
   const discard = ({ id }: Unsent) =>
@@ -47,7 +50,11 @@ export function useOutbox(bookingId: string, arrived: Message[]) {
     note('sending');
     const outcome = await write.run(message);
     if (outcome.ok) {
-      discard(message);
+      setUnsent(all =>
+        all.map(each =>
+          each.id === message.id ? { ...each, accepted: true } : each,
+        ),
+      );
     } else {
       note(outcome.refusal.code === 'notAllowed' ? 'refused' : 'failed');
     }

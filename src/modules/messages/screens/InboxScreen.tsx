@@ -61,7 +61,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
     >
       <RuledList
         list={list}
-        header={<PermissionCallout />}
+        header={<PermissionCallout brief />}
         renderItem={({ item }) => <NoticeItem notice={item} />}
         empty={
           <StateMessage

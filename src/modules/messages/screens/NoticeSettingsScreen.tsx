@@ -35,7 +35,7 @@ export function NoticeSettingsScreen() {
     <PlainPage title={t('settings.title')}>
       <RefusalCallout refusal={save.refusal} />
       <Section quiet title={t('settings.phone')}>
-        <PermissionCallout evenIfGranted />
+        <PermissionCallout />
         <RuledCard>
           {setting('pushTrips', 'car-sport-outline')}
           {setting('pushMessages', 'chatbubble-outline')}
