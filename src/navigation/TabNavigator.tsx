@@ -39,15 +39,14 @@ const icons = {
 };
 
 function useUnreadBadge() {
-  const { t } = useTranslation(['common', 'messages']);
+  const { t } = useTranslation('messages');
   const count = useUnreadMessages();
   const shown = shortCount(count);
-  const unread = t('messages:unread', { count, shown });
   return (
     count > 0 && {
       tabBarBadge: shown,
       tabBarBadgeStyle: { fontSize: 11, fontFamily: fonts.semibold },
-      tabBarAccessibilityLabel: `${t('tabs.messages')}, ${unread}`,
+      tabBarAccessibilityLabel: t('unreadTab', { shown }),
     }
   );
 }

@@ -22,7 +22,7 @@ test('messages: two people talk live, with an unread count and a retried send', 
   await say(ana, 'Is there a child seat?');
   await say(ana, '<b>Or</b> a {{booster}}?');
   await expect(
-    marcus.getByRole('tab', { name: 'Messages, 2 unread' }),
+    marcus.getByRole('tab', { name: 'Unread: 2, Messages' }),
   ).toBeVisible();
   await tap(marcus, /Ana Silva/);
   await expect(shown(marcus, '<b>Or</b> a {{booster}}?')).toBeVisible();
@@ -45,7 +45,7 @@ test('messages: two people talk live, with an unread count and a retried send', 
   await setPhone(ana, { network: 'online' });
   await tap(ana, 'Try again');
   await expect(
-    marcus.getByRole('tab', { name: 'Messages, 1 unread' }),
+    marcus.getByRole('tab', { name: 'Unread: 1, Messages' }),
   ).toBeVisible();
   await expect(shown(marcus, 'Thanks, see you soon')).toBeVisible();
   await expect(shown(ana, /Not sent/)).toBeHidden();

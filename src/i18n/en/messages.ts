@@ -4,6 +4,8 @@ export const messages = {
   justNow: 'Now',
   unread_one: '{{shown}} unread',
   unread_other: '{{shown}} unread',
+  // In the order that the tab shows them, for voice control.
+  unreadTab: 'Unread: {{shown}}, Messages',
   threads: {
     none: 'No conversations yet',
     noneHint: {

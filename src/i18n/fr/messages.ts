@@ -4,6 +4,7 @@ export const messages = {
   justNow: 'À l’instant',
   unread_one: '{{shown}} non lu',
   unread_other: '{{shown}} non lus',
+  unreadTab: 'Non lus : {{shown}}, Messages',
   threads: {
     none: 'Aucune conversation',
     noneHint: {

@@ -33,7 +33,7 @@ function Subject({ booking, side }: Props) {
       ) : (
         <PublicPhoto photoUrl={booking.car.photoUrl} style={styles.car} />
       )}
-      <Text role="heading" variant="title" centred>
+      <Text role="heading" variant="section" centred>
         {t(`review.question.${side}`, { name, car: carName(booking.car) })}
       </Text>
     </Column>
