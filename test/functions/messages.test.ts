@@ -95,6 +95,8 @@ test('a send that is retried after it arrived makes one message', async () => {
   expect(await maySend(renter, booking, 'same')).toBe(true);
   expect(await maySend(renter, booking, 'cannot be reported')).toBe(false);
   expect(await world.all('messages')).toHaveLength(1);
+  await followCreated(world.server, 'messages', 'same');
+  expect((await threadOf(booking)).host.unread).toHaveLength(1);
 });
 
 test.each([

@@ -54,7 +54,7 @@ test('a lone review is published at ten days, and not before', async () => {
   expect(await told(renter)).toEqual([]);
 });
 
-test('a review that the timer just missed is published by its trigger', async () => {
+test('a review that the timer just missed is published on arrival', async () => {
   const { renter, booking } = await world.trip('completed');
   await world.passTo(deadlines.review(booking));
   expect((await world.review(renter, booking, 5, '')).visibility).toBe(

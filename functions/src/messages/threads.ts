@@ -91,11 +91,15 @@ async function keepRate(work: Work, message: Message) {
 }
 
 /** A repeat writes nothing, so it does not contend with the next message. */
+export async function takeInMessage(work: Work, message: Message) {
+  await keepThread(work, message);
+  await keepRate(work, message);
+}
+
 export const followMessage = (run: Run, id: string) =>
   run.transact(async work => {
     const message = await work.get('messages', id);
     if (message) {
-      await keepThread(work, message);
-      await keepRate(work, message);
+      await takeInMessage(work, message);
     }
   });

@@ -30,7 +30,7 @@ export async function startReviewTimer(
 }
 
 /** Publishes what is sealed if its time has come, and says whether it has. */
-async function publishIfDue(work: Work, booking: Booking) {
+export async function publishIfDue(work: Work, booking: Booking) {
   const written = await reviewsOf(work, booking);
   if (
     written.length < sides.length &&
