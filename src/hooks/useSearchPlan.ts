@@ -1,4 +1,6 @@
+import zoneAt from '@photostructure/tz-lookup';
 import { useMemo } from 'react';
+import { getTimeZone } from 'react-native-localize';
 import type { Point } from '@domain/geo';
 import { policy } from '@domain/policy';
 import { HOUR, type Span } from '@domain/time';
@@ -9,10 +11,19 @@ import { useNow } from './useNow';
 /** Where the renter is looking. With no name, it is where the phone is. */
 export type SearchPlace = Point & { name: string | null; timezone: string };
 
+export const placeAt = (
+  { lat, lng }: Point,
+  name: string | null = null,
+): SearchPlace => ({ lat, lng, name, timezone: zoneAt(lat, lng) });
+
 const placeDraft: Draft<SearchPlace | null> = { key: 'place', initial: null };
 const timesDraft: Draft<Span | null> = { key: 'times', initial: null };
 
 export const useSearchPlace = () => useDraft(placeDraft);
+
+/** The zone that the times are shown in: the place's, or else the phone's. */
+export const useSearchZone = () =>
+  useSearchPlace()[0]?.timezone ?? getTimeZone();
 
 /** When the renter wants a car: their choice while it can be booked, else soon. */
 export function useSearchTimes() {

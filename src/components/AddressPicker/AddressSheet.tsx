@@ -17,6 +17,7 @@ import { PlacePin } from '../MapPin/PlacePin';
 import { ConfirmSheet } from '../Sheet/ConfirmSheet';
 import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
+import { LocateButton } from './LocateButton';
 import { PlaceFinder } from './PlaceFinder';
 import { usePin } from './usePin';
 
@@ -110,17 +111,7 @@ export function AddressSheet(props: Props) {
           <Text variant="meta" colour="muted">
             {t(pin ? 'address.movePin' : 'address.dropPin')}
           </Text>
-          <Button
-            kind="outline"
-            small
-            icon="navigate-outline"
-            label={t('place.useLocation')}
-            busy={map.locating}
-            onPress={map.jumpToPhone}
-          />
-          {map.locateProblem && (
-            <Callout tone="waiting" text={t(`location.${map.locateProblem}`)} />
-          )}
+          <LocateButton onLocated={map.jumpTo} />
         </PlaceFinder>
       </FieldFrame>
       {leaving && (

@@ -20,7 +20,7 @@ function frame(pin: Point | null, circle: MapProps['circle']) {
 
 /** A pin that starts where the phone is, unless it has been set before. */
 export function usePin(initial: Point | null, circle: MapProps['circle']) {
-  const { locate, busy, problem } = useLocate();
+  const { locate } = useLocate();
   const framing = (pin: Point | null) => ({ pin, area: frame(pin, circle) });
   const [view, setView] = useState(() => framing(initial));
 
@@ -32,14 +32,8 @@ export function usePin(initial: Point | null, circle: MapProps['circle']) {
 
   return {
     ...view,
-    locating: busy,
-    locateProblem: problem,
     moveTo: (pin: Point) => setView(current => ({ ...current, pin })),
     lookAt: (area: MapArea) => setView(current => ({ ...current, area })),
     jumpTo: (pin: Point) => setView(framing(pin)),
-    async jumpToPhone() {
-      const here = await locate();
-      setView(current => (here ? framing(here) : current));
-    },
   };
 }

@@ -1,11 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PlainPage } from '@/components/Page/PlainPage';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button/Button';
+import { Column } from '@/components/Layout/Layout';
+import { StateMessage } from '@/components/Loaded/StateMessage';
+import { OfflineBanner, PageShell } from '@/components/Page/parts';
+import { ResumeBooking } from '@/components/ResumeBooking/ResumeBooking';
+import { floating, radius, sizes } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+import { HomeHeader } from '../components/HomeHeader';
+import { LicenceReminder } from '../components/LicenceReminder';
+import { ResultList } from '../components/ResultList';
+import { ResultsBar } from '../components/ResultsBar';
+import { usePhonePlace } from '../hooks/usePhonePlace';
+import { useResults } from '../hooks/useResults';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('search');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const locateProblem = usePhonePlace();
+  const results = useResults();
+  const { data, wish, refusal } = results;
+
+  const askForPlace = !wish && locateProblem && (
+    <StateMessage
+      icon="location-outline"
+      title={t('place.ask')}
+      text={t('place.askHint', { reason: t(`location.${locateProblem}`) })}
+      action={{
+        label: t('place.title'),
+        onPress: () => navigation.navigate('PlaceSearch'),
+      }}
+    />
+  );
   return (
-    <PlainPage title={t('tabs.home')} root>
-      {null}
-    </PlainPage>
+    <PageShell darkTop>
+      <View style={styles.behindPull} />
+      <View style={{ paddingTop: top }}>
+        <OfflineBanner />
+      </View>
+      <ResultList results={results} instead={askForPlace}>
+        <HomeHeader />
+        <Column gap={14} style={styles.lead}>
+          <ResumeBooking />
+          <LicenceReminder />
+          {wish && (data || !refusal) && <ResultsBar results={results} />}
+        </Column>
+      </ResultList>
+      {wish && (
+        <Button
+          small
+          icon="map-outline"
+          label={t('home.map')}
+          onPress={() => navigation.navigate('CarMap')}
+          style={styles.mapButton}
+        />
+      )}
+    </PageShell>
   );
 }
+
+const useStyles = themedStyles(palette => ({
+  behindPull: {
+    position: 'absolute',
+    width: '100%',
+    height: '50%',
+    backgroundColor: palette.brand,
+  },
+  lead: { paddingHorizontal: sizes.gutter, paddingTop: 18, paddingBottom: 14 },
+  mapButton: {
+    ...floating,
+    position: 'absolute',
+    bottom: 16,
+    alignSelf: 'center',
+    paddingHorizontal: 20,
+    borderWidth: 1,
+    borderRadius: radius.round,
+    borderColor: palette.glassLine,
+  },
+}));

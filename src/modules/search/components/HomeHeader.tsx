@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { unreadNotices } from '@domain/queries/core';
+import { IconButton } from '@/components/Button/IconButton';
+import { RuledCard } from '@/components/Card/Card';
+import { Gradient } from '@/components/Gradient/Gradient';
+import { Row } from '@/components/Layout/Layout';
+import { Text } from '@/components/Text/Text';
+import { useMe } from '@/hooks/useMe';
+import { useList } from '@/hooks/useRecords';
+import { floating, radius, sizes } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+import { PlanRow } from './PlanRow';
+import { TypeTabs } from './TypeTabs';
+
+/** How much of the place and time bar lies on the green. */
+const OVERHANG = 49;
+
+export function HomeHeader() {
+  const { t } = useTranslation('search');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const me = useMe();
+  const unread = useList(unreadNotices(me.id));
+  return (
+    <View>
+      <View style={styles.green}>
+        <Gradient kind="brand" />
+        <Row gap={2} style={styles.greeting}>
+          <Text
+            role="heading"
+            variant="display"
+            colour="onBrand"
+            numberOfLines={1}
+            grow
+          >
+            {t('home.greeting', { name: me.displayName.split(' ')[0] })}
+          </Text>
+          <IconButton
+            on="green"
+            icon="heart-outline"
+            label={t('favourites.title')}
+            onPress={() => navigation.navigate('Favourites')}
+          />
+          <IconButton
+            on="green"
+            icon="notifications-outline"
+            label={t('home.inbox')}
+            count={unread.data?.length}
+            onPress={() => navigation.navigate('Inbox')}
+          />
+        </Row>
+        <TypeTabs />
+      </View>
+      <RuledCard style={styles.bar}>
+        <PlanRow part="where" />
+        <PlanRow part="when" />
+      </RuledCard>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  green: {
+    paddingBottom: OVERHANG + 12,
+    borderBottomLeftRadius: radius.page,
+    borderBottomRightRadius: radius.page,
+    backgroundColor: palette.brand,
+    overflow: 'hidden',
+  },
+  greeting: {
+    paddingLeft: sizes.gutter,
+    paddingRight: 16,
+    paddingTop: 12,
+    paddingBottom: 8,
+  },
+  bar: {
+    ...floating,
+    marginTop: -OVERHANG,
+    marginHorizontal: sizes.gutter,
+    overflow: 'visible',
+  },
+}));
