@@ -136,8 +136,9 @@ export const booking = {
     chargedNow: 'Your card is charged now, and the trip is confirmed at once.',
     heldNow:
       'The total is held on your card, and charged only if the host accepts. With no answer in 8 h, or by the start, the hold is released.',
+    payingWith: 'You pay with {{card}}.',
     consent:
-      'You also agree to later charges on your saved card: {{late}} for each started late hour, and fuel or damage only for an amount you accept, or that support sets after asking you.',
+      'You also agree to later charges to a saved card: {{late}} for each started late hour, and fuel or damage only for an amount you accept, or that support sets after asking you.',
     pay: 'Pay {{total}}',
     request: 'Request and hold {{total}}',
     priceMoved:

@@ -146,10 +146,11 @@ export const booking = {
       'Votre carte est débitée maintenant, et le trajet est confirmé aussitôt.',
     heldNow:
       'Le total est bloqué sur votre carte, et débité seulement si l’hôte accepte. Sans réponse sous 8 h, ou avant le départ, il est libéré.',
+    payingWith: 'Carte {{card}}.',
     consent:
-      'Vous acceptez aussi des débits ultérieurs sur votre carte : {{late}} par heure de retard entamée, et le carburant ou les dégâts pour un montant accepté par vous, ou fixé par l’assistance après votre avis.',
+      'En payant, vous autorisez des débits ultérieurs : {{late}} par heure de retard entamée, et le carburant ou les dégâts pour un montant accepté par vous, ou fixé par l’assistance après votre avis.',
     pay: 'Payer {{total}}',
-    request: 'Demander et bloquer {{total}}',
+    request: 'Demander pour {{total}}',
     priceMoved:
       'L’hôte a changé son prix. Votre total passe de {{old}} à {{total}}.',
     acceptPrice: 'Continuer à {{total}}',

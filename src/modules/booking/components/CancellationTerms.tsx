@@ -25,7 +25,7 @@ export function CancellationTerms({ car, start, total }: Props) {
       icon="arrow-undo-outline"
       tone={isFree ? 'brand' : 'waiting'}
       title={t(`cancelling.${stage}`, {
-        time: time(isFree ? deadline : start, car.timezone),
+        time: time(isFree ? deadline : start, car.timezone, 'shortMoment'),
       })}
       detail={terms.filter(Boolean).join(' ')}
     />

@@ -21,23 +21,23 @@ function Fact({ icon, label }: { icon: IconName; label: string }) {
 export function CarFacts({ car }: { car: Vehicle }) {
   const { t } = useTranslation(['common', 'booking']);
   const { money } = useFormat();
+  const styles = useStyles();
   return (
     <Column>
-      <Row>
-        <Row wrap grow gap={4} align="baseline">
+      <Row wrap align="baseline" style={styles.rates}>
+        <Row gap={4} align="baseline">
           <Text variant="display" colour="brandText">
             {money(car.priceHour, car.currency)}
           </Text>
-          <Text colour="muted">
-            {t('booking:car.perHour')}
-            {' · '}
-            <Text variant="heading">
-              {money(car.priceDay, car.currency)}
-            </Text>{' '}
-            {t('booking:car.perDay')}
-          </Text>
+          <Text colour="muted">{t('booking:car.perHour')}</Text>
         </Row>
-        <RatingSummary rating={car} />
+        <Row gap={4} align="baseline">
+          <Text variant="section">{money(car.priceDay, car.currency)}</Text>
+          <Text colour="muted">{t('booking:car.perDay')}</Text>
+        </Row>
+        <Row style={styles.rating}>
+          <RatingSummary rating={car} />
+        </Row>
       </Row>
       <Row wrap>
         <Fact icon="people-outline" label={t('seats', { count: car.seats })} />
@@ -61,6 +61,8 @@ export function CarFacts({ car }: { car: Vehicle }) {
 }
 
 const useStyles = themedStyles(palette => ({
+  rates: { columnGap: 14, rowGap: 0 },
+  rating: { marginLeft: 'auto', alignSelf: 'center' },
   pill: {
     paddingHorizontal: 12,
     paddingVertical: 7,

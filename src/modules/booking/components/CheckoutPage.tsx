@@ -1,9 +1,11 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { carName } from '@domain/format';
 import type { Vehicle } from '@domain/records/cars';
 import { Callout } from '@/components/Callout/Callout';
 import { CardChoice } from '@/components/Cards/CardChoice';
+import { Gradient } from '@/components/Gradient/Gradient';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { PhotoPage } from '@/components/Page/PhotoPage';
 import { PublicPhoto } from '@/components/Photo/Photo';
@@ -24,17 +26,29 @@ export function CheckoutPage({ car, open, onChangeTimes }: Props) {
   const { licence } = useMe();
   const checkout = useCheckout(car, open);
   const { plan, requestId } = open;
+  const page = useRef<ScrollView>(null);
+  const isDeclined = checkout.refusal?.code === 'cardDeclined';
+  useEffect(() => {
+    // The other cards are at the foot of the page.
+    if (isDeclined) {
+      page.current?.scrollToEnd();
+    }
+  }, [isDeclined]);
   return (
     <PhotoPage
+      scrollRef={page}
       title={t('checkout.title')}
       subtitle={`${carName(car)} · ${car.year}`}
       height={170}
       picture={
-        <PublicPhoto
-          photoUrl={car.photoUrls[0]}
-          size="large"
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <PublicPhoto
+            photoUrl={car.photoUrls[0]}
+            size="large"
+            style={StyleSheet.absoluteFill}
+          />
+          <Gradient kind="darkBottom" />
+        </>
       }
       footer={
         <PayFooter
@@ -81,8 +95,11 @@ export function CheckoutPage({ car, open, onChangeTimes }: Props) {
         <Text colour="muted">
           {t(car.instantBook ? 'checkout.chargedNow' : 'checkout.heldNow')}
         </Text>
-        {checkout.cardId && (
-          <CardChoice cardId={checkout.cardId} onChange={checkout.chooseCard} />
+        {checkout.card && (
+          <CardChoice
+            cardId={checkout.card.id}
+            onChange={checkout.chooseCard}
+          />
         )}
       </Section>
     </PhotoPage>

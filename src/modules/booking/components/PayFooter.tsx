@@ -4,6 +4,7 @@ import type { Vehicle } from '@domain/records/cars';
 import { Button } from '@/components/Button/Button';
 import { Callout, RefusalCallout } from '@/components/Callout/Callout';
 import { AddCard } from '@/components/Cards/AddCard';
+import { useCardWords } from '@/components/Cards/useCardWords';
 import { Text } from '@/components/Text/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
@@ -16,8 +17,9 @@ type Props = { car: Vehicle; checkout: Checkout; onChangeTimes(): void };
 export function PayFooter({ car, checkout, onChangeTimes }: Props) {
   const { t } = useTranslation('booking');
   const { money } = useFormat();
+  const wordsFor = useCardWords();
   const remedyFor = useRemedy(car.id, onChangeTimes);
-  const { obstacle, oldPrice, cardId } = checkout;
+  const { obstacle, oldPrice, card } = checkout;
   const total = money(checkout.quote.total, car.currency);
   const priceNews =
     oldPrice &&
@@ -47,13 +49,16 @@ export function PayFooter({ car, checkout, onChangeTimes }: Props) {
       </>
     );
   }
-  if (!cardId) {
+  if (!card) {
     return <AddCard onAdded={checkout.chooseCard} />;
   }
   return (
     <>
       <RefusalCallout refusal={checkout.refusal} />
       <Text variant="meta" colour="muted">
+        <Text variant="metaStrong">
+          {t('checkout.payingWith', { card: wordsFor(card).title })}
+        </Text>{' '}
         {t('checkout.consent', { late: money(lateFee(car, 1), car.currency) })}
       </Text>
       <Button
@@ -62,7 +67,7 @@ export function PayFooter({ car, checkout, onChangeTimes }: Props) {
           total,
         })}
         busy={checkout.busy}
-        onPress={() => checkout.pay(cardId)}
+        onPress={() => checkout.pay(card.id)}
       />
     </>
   );

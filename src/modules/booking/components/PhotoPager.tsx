@@ -1,6 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { clamp } from 'es-toolkit';
 import { IconButton } from '@/components/Button/IconButton';
 import { Row } from '@/components/Layout/Layout';
@@ -21,6 +26,8 @@ export function PhotoPager({ photoUrls }: { photoUrls: string[] }) {
     pages.current?.scrollTo({ x: (shown + by) * width });
   return (
     <>
+      {/* The list has fetched this one, so it shows while the large one loads. */}
+      <PublicPhoto photoUrl={photoUrls[0]} style={StyleSheet.absoluteFill} />
       <ScrollView
         ref={pages}
         horizontal
@@ -45,7 +52,7 @@ export function PhotoPager({ photoUrls }: { photoUrls: string[] }) {
             photoUrl={index <= shown + 1 ? photoUrl : null}
             size="large"
             label={t('photos.place', { place: index + 1, total })}
-            style={[styles.page, { width }]}
+            style={[styles.page, index === 0 && styles.clear, { width }]}
           />
         ))}
       </ScrollView>
@@ -80,9 +87,10 @@ export function PhotoPager({ photoUrls }: { photoUrls: string[] }) {
 
 const useStyles = themedStyles(palette => ({
   page: { height: '100%' },
+  clear: { backgroundColor: 'transparent' },
   arrows: {
     position: 'absolute',
-    top: '46%',
+    top: '40%',
     left: 12,
     right: 12,
     zIndex: 1,

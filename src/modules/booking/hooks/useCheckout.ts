@@ -82,7 +82,7 @@ export function useCheckout(car: Vehicle, open: OpenBooking) {
 
   return {
     quote,
-    cardId: card?.id ?? null,
+    card,
     busy,
     isUnanswered,
     /** Why paying cannot be tried. */
