@@ -2,7 +2,7 @@ import { paths } from '@domain/paths';
 import { HOUR } from '@domain/time';
 import { addClaim } from '@dev/world/claims';
 import { claimedTrip, lateTrip } from '../support/claims';
-import { setPhone, shown, tap } from '../support/journey';
+import { expect, setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
 
 /** Known damage, corrected readings, a library photo, an extra one, and a lock that failed. */
@@ -64,6 +64,9 @@ scene(
     await shown(page, 'Damage marked').waitFor();
     await shown(page, 'Damage marked').waitFor({ state: 'hidden' });
     await show(page, 'claims-condition', { tall: 1100 });
+    await tap(page, 'Mark damage');
+    await expect(page.getByLabel('What is it?')).toHaveValue('');
+    await tap(page, 'Cancel');
     await tap(page, 'Back');
 
     await tap(page, 'File a claim');
@@ -85,6 +88,9 @@ scene(
     await show(page, 'claims-withdraw');
     await tap(page, 'Yes, withdraw');
     await shown(page, /You withdrew this claim/).waitFor();
+    await tap(page, 'Back');
+    await tap(page, 'File a claim');
+    await expect(page.getByLabel('Amount')).toHaveValue('');
     await tap(page, 'Back');
     await tap(page, 'Accept check-out');
     await tap(page, 'Yes, accept');
