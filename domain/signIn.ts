@@ -8,11 +8,12 @@ export const codeRules = {
   resendAfter: 30 * SECOND,
 };
 
-/** The code after a keystroke or a paste. A whole pasted code replaces the old one. */
+/** The code after a keystroke or a paste. Adding to a whole code, or adding one, starts afresh. */
 export function codeAfterTyping(before: string, text: string) {
   const digits = text.replace(/\D/g, '');
   const added = digits.startsWith(before) ? digits.slice(before.length) : '';
-  const code = added.length >= codeRules.digits ? added : digits;
+  const isWhole = Math.max(before.length, added.length) >= codeRules.digits;
+  const code = added && isWhole ? added : digits;
   return code.slice(0, codeRules.digits);
 }
 

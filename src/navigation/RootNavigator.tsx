@@ -14,6 +14,7 @@ import { OpeningScreen } from '@/modules/account/screens/OpeningScreen';
 import { OutdatedScreen } from '@/modules/account/screens/OutdatedScreen';
 import { WelcomeScreen } from '@/modules/account/screens/WelcomeScreen';
 import { useBackend } from '@/providers/outside';
+import { UploadWorker } from '@/providers/UploadWorker';
 import { endSession } from '@/services/session.service';
 import { useAppSelector } from '@/store/hooks';
 import { useHeldLinks } from './heldLink';
@@ -28,7 +29,9 @@ function SignedIn() {
     return <StackNavigator screens={detailsStepScreens} />;
   }
   return asksForLicence && !me.licence ? (
-    <StackNavigator screens={licenceStepScreens} />
+    <StackNavigator screens={licenceStepScreens}>
+      <UploadWorker />
+    </StackNavigator>
   ) : (
     <MemberNavigator />
   );

@@ -81,7 +81,8 @@ test.each([
   ['', ' 123 456 ', '123456'],
   ['', 'Your code is 123456. It works for 10 minutes.', '123456'],
   ['999999', '999999123456', '123456'],
-  ['999999', '9999991', '999999'],
+  ['999999', '9999991', '1'],
+  ['999999', '99999', '99999'],
 ])('the code %j, changed to %j, is %j', (before, text, after) => {
   expect(codeAfterTyping(before, text)).toBe(after);
 });

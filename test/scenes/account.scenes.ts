@@ -62,8 +62,10 @@ scene('Profile and the licence', async ({ world, open, show }) => {
   const { licence } = await world.db.need('users', renter.id);
   const change = fields =>
     world.db.transact(async tx => tx.update('users', renter.id, fields));
-  const page = await open(renter, 'profile');
+  const page = await open(renter, 'profile', { phone: { network: 'offline' } });
   const at = showing(page, show);
+  await at('You are offline', 'opening-offline');
+  await setPhone(page, { network: 'online' });
   await at('Verified driver', 'profile', { tall: 1500 });
   for (const [row, text, name] of [
     [/^Change your photo/, 'Profile photo', 'avatar'],

@@ -27,7 +27,7 @@ export const account = {
   welcome: {
     find: {
       title: 'A car round the corner',
-      text: 'Rent from local hosts by the hour or the day. No subscription, and you see the full price first.',
+      text: 'Rent from local hosts by the hour or the day. No subscription, no hidden fees.',
     },
     unlock: {
       title: 'Your phone is the key',
@@ -65,7 +65,7 @@ export const account = {
     sent: 'Enter the six-digit code that we sent to',
     prove: 'To show that this address is yours, enter the code that we sent to',
     label: 'Six-digit code',
-    hint: 'It works for {{minutes}} minutes. If it has not come, look in your spam folder.',
+    hint: 'It works for {{minutes}} minutes. Not there? Check your spam.',
     submit: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{seconds}} s',

@@ -30,7 +30,7 @@ export const account = {
   welcome: {
     find: {
       title: 'Une voiture au coin de la rue',
-      text: 'Louez à des hôtes du quartier, à l’heure ou à la journée. Sans abonnement, et le prix total s’affiche d’emblée.',
+      text: 'Louez à des hôtes du quartier, à l’heure ou à la journée. Sans abonnement ni frais cachés.',
     },
     unlock: {
       title: 'La clé, c’est votre téléphone',
@@ -82,7 +82,7 @@ export const account = {
     accept:
       'J’accepte les conditions d’utilisation et la politique de confidentialité',
     licence: 'Votre permis de conduire',
-    later: 'L’ajouter plus tard',
+    later: 'Plus tard',
   },
   details: {
     displayName: 'Nom',

@@ -26,19 +26,21 @@ export function LicenceFormPage({ title, onSent, onPutOff, children }: Props) {
     <PlainPage
       title={title}
       root={!!onPutOff}
+      actions={
+        onPutOff && (
+          <Button
+            kind="quiet"
+            small
+            label={t('joining.later')}
+            onPress={onPutOff}
+          />
+        )
+      }
       scrollRef={scrollRef}
       footer={
         <>
           <RefusalCallout refusal={refusal} />
           <Button label={t('licence.submit')} busy={busy} onPress={submit} />
-          {onPutOff && (
-            <Button
-              kind="quiet"
-              small
-              label={t('joining.later')}
-              onPress={onPutOff}
-            />
-          )}
         </>
       }
     >

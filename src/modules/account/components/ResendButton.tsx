@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { codeRules } from '@domain/signIn';
 import { SECOND } from '@domain/time';
 import { Button, type ButtonProps } from '@/components/Button/Button';
+import { Text } from '@/components/Text/Text';
 import { useNow } from '@/hooks/useNow';
 
 /** Counts down from when it is mounted. */
@@ -11,13 +13,13 @@ export function ResendButton(button: Pick<ButtonProps, 'busy' | 'onPress'>) {
   const now = useNow(SECOND);
   const [readyAt] = useState(now + codeRules.resendAfter);
   const seconds = Math.round((readyAt - now) / SECOND);
-  return (
-    <Button
-      kind="quiet"
-      small
-      disabled={seconds > 0}
-      label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-      {...button}
-    />
+  return seconds > 0 ? (
+    <Text variant="row" colour="muted" centred style={styles.wait}>
+      {t('code.resendIn', { seconds })}
+    </Text>
+  ) : (
+    <Button kind="quiet" small label={t('code.resend')} {...button} />
   );
 }
+
+const styles = StyleSheet.create({ wait: { paddingVertical: 12 } });

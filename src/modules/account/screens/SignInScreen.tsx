@@ -1,6 +1,12 @@
 import Joi from 'joi';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import {
+  Keyboard,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 import { emailField } from '@domain/schemas/account';
 import { Button } from '@/components/Button/Button';
 import { RefusalCallout } from '@/components/Callout/Callout';
@@ -16,6 +22,8 @@ import { themedStyles } from '@/theme/theme';
 import { PlatformButton } from '../components/PlatformButton';
 import { Wordmark } from '../components/Wordmark';
 import { usePlatformSignIn } from '../hooks/usePlatformSignIn';
+
+const CONTENT_HEIGHT = 660;
 
 const schema = Joi.object({ email: emailField });
 
@@ -33,27 +41,29 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     }
   });
 
+  const spareHeight = useWindowDimensions().height - CONTENT_HEIGHT;
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => listener.remove();
+  }, []);
+
   return (
     <GreenPage
       hero={
-        <Column gap={4} style={styles.hero}>
+        <Column
+          gap={4}
+          style={{ paddingVertical: Math.max(spareHeight / 4, 0) }}
+        >
           <Wordmark />
           <Text colour="onBrandMuted" centred>
             {t('signIn.tagline')}
           </Text>
         </Column>
       }
-      footer={
-        <>
-          <RefusalCallout refusal={sending.refusal} />
-          <Button
-            label={t('signIn.send')}
-            busy={sending.busy}
-            disabled={platform.busy}
-            onPress={send}
-          />
-        </>
-      }
+      scrollRef={scrollRef}
     >
       <Column gap={4}>
         <Text role="heading" variant="title">
@@ -73,24 +83,32 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <Text colour="muted">{t('signIn.or')}</Text>
         <View style={styles.rule} />
       </Row>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('signIn.email')}
-        placeholder={t('signIn.emailExample')}
-        icon="mail-outline"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={() => send()}
-      />
+      <Column>
+        <FormTextField
+          control={form.control}
+          name="email"
+          label={t('signIn.email')}
+          placeholder={t('signIn.emailExample')}
+          icon="mail-outline"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={() => send()}
+        />
+        <RefusalCallout refusal={sending.refusal} />
+        <Button
+          label={t('signIn.send')}
+          busy={sending.busy}
+          disabled={platform.busy}
+          onPress={send}
+        />
+      </Column>
     </GreenPage>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  hero: { paddingVertical: 16 },
   rule: { flex: 1, height: 1, backgroundColor: palette.line },
 }));
