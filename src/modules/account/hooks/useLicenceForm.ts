@@ -53,7 +53,6 @@ export function useLicenceForm(onSent?: () => void) {
   const photoUrl = (upload ?? licence)?.photoUrl;
   const sending = useAction('account.submitLicence');
   const scrollRef = useRef<ScrollView>(null);
-  const [isMissed, setMissed] = useState(false);
 
   function replaceUpload(nextId = '') {
     dispatch(uploads.actions.dropped([uploadId]));
@@ -62,7 +61,6 @@ export function useLicenceForm(onSent?: () => void) {
 
   const submit = form.handleSubmit(async details => {
     if (!photoUrl) {
-      setMissed(true);
       requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
     } else if ((await sending.run({ ...details, photoUrl })).ok) {
       form.dropDraft();
@@ -77,7 +75,7 @@ export function useLicenceForm(onSent?: () => void) {
     photo: {
       upload,
       photoUrl,
-      isMissed,
+      isMissed: form.formState.isSubmitted && !photoUrl,
       replaceUpload,
     },
     scrollRef,
