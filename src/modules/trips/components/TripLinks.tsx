@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Booking } from '@domain/records/trips';
+import { RuledCard } from '@/components/Card/Card';
+import { ListRow } from '@/components/ListRow/ListRow';
+
+export function TripLinks({ booking }: { booking: Booking }) {
+  const { t } = useTranslation(['trips', 'claims']);
+  const navigation = useNavigation();
+  const trip = { bookingId: booking.id };
+  return (
+    <RuledCard>
+      {booking.checkIn && (
+        <ListRow
+          icon="images-outline"
+          title={t('claims:evidence.title')}
+          detail={t('detail.evidenceHint')}
+          onPress={() => navigation.navigate('Evidence', trip)}
+        />
+      )}
+      <ListRow
+        icon="receipt-outline"
+        title={t('record.title')}
+        detail={t('detail.recordHint')}
+        onPress={() => navigation.navigate('TripRecord', trip)}
+      />
+      <ListRow
+        icon="help-buoy-outline"
+        title={t('detail.support')}
+        detail={t('detail.supportHint')}
+        onPress={() => navigation.navigate('AskSupport', trip)}
+      />
+    </RuledCard>
+  );
+}
