@@ -52,18 +52,23 @@ export function earningsOf(booking: Booking) {
 }
 
 function receiptKind({ id, bookingId, purpose, refunded }: LedgerEntry) {
-  const claimType = ([...filedTypes, 'late'] as const).find(type => id.startsWith(claimIdOf(bookingId, type)));
+  const claimType = ([...filedTypes, 'late'] as const).find(type =>
+    id.startsWith(claimIdOf(bookingId, type)),
+  );
   const charge = claimType ?? (purpose === 'trip' ? 'trip' : 'extension');
   return refunded > 0 ? 'refund' : charge;
 }
 
 /** The money that has really moved, as one side paid or earned it. */
 export function receiptOf(entries: LedgerEntry[], party: Party) {
-  const lines = entries.map(entry => ({
-    id: entry.id,
-    at: entry.at,
-    kind: receiptKind(entry),
-    amount: party === 'host' ? entry.host : entry.paid - entry.refunded,
-  } as const));
+  const lines = entries.map(
+    entry =>
+      ({
+        id: entry.id,
+        at: entry.at,
+        kind: receiptKind(entry),
+        amount: party === 'host' ? entry.host : entry.paid - entry.refunded,
+      } as const),
+  );
   return { lines, total: sumBy(lines, line => line.amount) };
 }

@@ -16,7 +16,10 @@ export type HandoverStep = InspectionKind | 'correction';
 
 const initial: InspectionDraft = { angles: {}, extras: [], sent: null };
 
-export const inspectionDraft = (bookingId: string, step: HandoverStep): Draft<InspectionDraft> => ({
+export const inspectionDraft = (
+  bookingId: string,
+  step: HandoverStep,
+): Draft<InspectionDraft> => ({
   key: `${step}/${bookingId}`,
   initial,
 });

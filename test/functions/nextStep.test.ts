@@ -38,24 +38,36 @@ test('both sides are told each step of a late trip, and the receipt agrees', asy
   });
   await host.call('trip.accept', { bookingId });
   const opens = start - 30 * MINUTE;
-  expect(await kindsAt(opens - 1, booking)).toEqual(['awaitCheckIn', 'prepareCar']);
+  expect(await kindsAt(opens - 1, booking)).toEqual([
+    'awaitCheckIn',
+    'prepareCar',
+  ]);
   expect(await kindsAt(opens, booking)).toEqual(['checkIn', 'awaitRenter']);
 
   await world.checkIn(booking);
   expect(await kindsAt(end, booking)).toEqual(['drive', 'awaitReturn']);
   expect(await kindsAt(end + 1, booking)).toEqual(['returnNow', 'renterLate']);
   await world.passTo(end + 61 * MINUTE);
-  expect((await told(booking)).renter).toMatchObject({ amount: 3000, time: end + 2 * HOUR });
+  expect((await told(booking)).renter).toMatchObject({
+    amount: 3000,
+    time: end + 2 * HOUR,
+  });
 
   const { completedAt } = await world.checkOut(booking);
-  expect(await kindsAt(completedAt + DAY, booking)).toEqual(['awaitHostReview', 'reviewReturn']);
+  expect(await kindsAt(completedAt + DAY, booking)).toEqual([
+    'awaitHostReview',
+    'reviewReturn',
+  ]);
   await world.pass(1);
   expect(await told(booking)).toMatchObject({
     renter: { kind: 'paid', amount: 8500 },
     host: { kind: 'earned', amount: 7250 },
   });
   const ledger = await world.db.list(tripLedgerOfRenter(bookingId, renter.id));
-  expect(receiptOf(ledger, 'renter')).toMatchObject({ lines: [{ kind: 'trip' }, { kind: 'late' }], total: 8500 });
+  expect(receiptOf(ledger, 'renter')).toMatchObject({
+    lines: [{ kind: 'trip' }, { kind: 'late' }],
+    total: 8500,
+  });
   expect(receiptOf(ledger, 'host').total).toBe(7250);
 });
 
@@ -83,19 +95,30 @@ test('a half refund is owed until the processor has sent it', async () => {
 test('a lapsed request charged nothing, and a no-show refunds nothing', async () => {
   const { booking: request } = await world.trip('requested');
   const { booking: missed } = await world.trip('confirmed');
-  expect(await kindsAt(request.start, request)).toEqual(['notCharged', 'notEarned']);
+  expect(await kindsAt(request.start, request)).toEqual([
+    'notCharged',
+    'notEarned',
+  ]);
   expect((await told(request)).needsCar).toBe(true);
 
   await world.setClock(missed.end);
   expect((await told(missed)).renter.kind).toBe('checkInMissed');
-  expect(await kindsAt(missed.end, missed)).toEqual(['notRefunded', 'earnedAnyway']);
+  expect(await kindsAt(missed.end, missed)).toEqual([
+    'notRefunded',
+    'earnedAnyway',
+  ]);
   expect((await told(request)).needsCar).toBe(false);
 });
 
 test('a car that is still out blocks check-in, with a free exit from the start', async () => {
   const { booking: first, car } = await world.trip('active');
-  const next = await world.book(await world.person(), car, { start: first.end });
-  expect(await kindsAt(next.start - HOUR, next)).toEqual(['awaitCheckIn', 'prepareCar']);
+  const next = await world.book(await world.person(), car, {
+    start: first.end,
+  });
+  expect(await kindsAt(next.start - HOUR, next)).toEqual([
+    'awaitCheckIn',
+    'prepareCar',
+  ]);
   expect(await kindsAt(next.start - 1, next)).toEqual(['awaitCar', 'chaseCar']);
   expect((await told(next)).renter.freeExit).toBeUndefined();
 
@@ -110,14 +133,23 @@ test('a car that is still out blocks check-in, with a free exit from the start',
 test('a pending licence is named long before check-in, and hides the address', async () => {
   const renter = await world.person({ licence: { status: 'pending' } });
   const { booking } = await world.trip('confirmed', { renter, inHours: 72 });
-  expect(await told(booking)).toMatchObject({ renter: { kind: 'awaitLicence' }, secrecy: 'unverified' });
+  expect(await told(booking)).toMatchObject({
+    renter: { kind: 'awaitLicence' },
+    secrecy: 'unverified',
+  });
   await world.verifyLicence(renter.id);
-  expect(await told(booking)).toMatchObject({ renter: { kind: 'awaitCheckIn' }, secrecy: null });
+  expect(await told(booking)).toMatchObject({
+    renter: { kind: 'awaitCheckIn' },
+    secrecy: null,
+  });
 });
 
 test('a waived late charge is no longer shown as running', async () => {
   const { booking, host } = await world.trip('active');
   await world.passTo(booking.end + MINUTE);
   await host.call('claim.waive', { claimId: `${booking.id}_late` });
-  expect(await kindsAt(booking.end + 2 * HOUR, booking)).toEqual(['returnUncharged', 'lateWaived']);
+  expect(await kindsAt(booking.end + 2 * HOUR, booking)).toEqual([
+    'returnUncharged',
+    'lateWaived',
+  ]);
 });

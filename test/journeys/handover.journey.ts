@@ -205,7 +205,10 @@ test('lockbox: library photos reveal the code, which the phone never keeps', asy
   await tap(page, 'Check-out');
   await photographCar(page);
   await expect(button(page, 'Submit')).toBeDisabled();
-  await tap(page, /key is back in the lockbox/, 'checkbox'); await tap(page, 'Submit'); await expect(shown(page, 'It still reads 26,100 mi')).toBeVisible(); await tap(page, 'Yes, submit it');
+  await tap(page, /key is back in the lockbox/, 'checkbox');
+  await tap(page, 'Submit');
+  await expect(shown(page, 'It still reads 26,100 mi')).toBeVisible();
+  await tap(page, 'Yes, submit it');
   await expect(shown(page, 'How was the Ford F-150?')).toBeVisible();
   expect(await commandsOf(world)).toEqual([]);
 });
@@ -318,7 +321,7 @@ test('killed during check-in: the app comes back to the active trip', async ({
     .toBe('active');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 
- await page.goto(`/${paths.trip(booking.id)}`);
+  await page.goto(`/${paths.trip(booking.id)}`);
   await tap(page, 'Check-in');
   await expect(photoTiles(page, 'Uploaded')).toHaveCount(4);
   await setPhone(page, { network: 'online' });

@@ -15,7 +15,7 @@ type Props = { booking: Booking };
 
 function CorrectionSheet({ booking, onClose }: Props & { onClose(): void }) {
   const { t } = useTranslation('handover');
-  const readings = useReadingsForm(booking.checkIn);
+  const readings = useReadingsForm(booking.id, 'correction', booking.checkIn);
   const correcting = useAction('trip.correctReadings');
   const correct = readings.form.handleSubmit(async clean => {
     if ((await correcting.run({ bookingId: booking.id, ...clean })).ok) {

@@ -52,11 +52,7 @@ export function Doors({ booking }: { booking: Booking }) {
             aria-busy={busy && sent === kind}
             disabled={busy}
             onPress={() => send(kind)}
-            style={[
-              styles.key,
-              
-              busy && sent !== kind && styles.idle,
-            ]}
+            style={[styles.key, busy && sent !== kind && styles.idle]}
           >
             <View style={styles.glyph}>
               {busy && sent === kind ? (
@@ -92,7 +88,9 @@ const useStyles = themedStyles(palette => ({
     gap: 6,
     paddingVertical: 20,
     alignItems: 'center',
-    borderRadius: radius.large, backgroundColor: palette.brand },
+    borderRadius: radius.large,
+    backgroundColor: palette.brand,
+  },
   idle: { opacity: 0.45 },
   glyph: { height: 36, justifyContent: 'center' },
 }));

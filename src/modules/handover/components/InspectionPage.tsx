@@ -24,11 +24,21 @@ const steps = ['photos', 'readings', 'submit'] as const;
 function Progress({ kind, photos, readings: { form, known } }: Inspection) {
   const { t } = useTranslation('handover');
   const typed = useWatch({ control: form.control });
-  const { error, value } = typedReadingsSchema(known?.odometerKm).validate(typed);
-  const later = error || odometerDoubt(kind, value.odometerKm, known?.odometerKm) ? 'readings' : 'submit';
+  const { error, value } = typedReadingsSchema(known?.odometerKm).validate(
+    typed,
+  );
+  const later =
+    error || odometerDoubt(kind, value.odometerKm, known?.odometerKm)
+      ? 'readings'
+      : 'submit';
   const step = photos.missing > 0 || photos.refusal ? 'photos' : later;
   return (
-    <StepBand step={steps.indexOf(step) + 1} steps={steps.length} title={t(`${kind}.${step}.title`)} detail={t(`${kind}.${step}.detail`)} />
+    <StepBand
+      step={steps.indexOf(step) + 1}
+      steps={steps.length}
+      title={t(`${kind}.${step}.title`)}
+      detail={t(`${kind}.${step}.detail`)}
+    />
   );
 }
 
@@ -63,8 +73,8 @@ export function InspectionPage({
       scrollRef={inspection.scroller}
       actions={<MessageHost bookingId={booking.id} on="tint" />}
       footer={
-// With its notices, it would leave a small phone no room to type.
-<Column gap={10} style={isTyping && styles.hidden}>
+        // With its notices, it would leave a small phone no room to type.
+        <Column gap={10} style={isTyping && styles.hidden}>
           <RefusalCallout refusal={inspection.refusal} />
           {inspection.isHeld && photos.waiting > 0 && (
             <Callout
@@ -73,7 +83,8 @@ export function InspectionPage({
               text={t('photos.waiting', { count: photos.waiting })}
             />
           )}
-          {footer}</Column>
+          {footer}
+        </Column>
       }
     >
       {first}

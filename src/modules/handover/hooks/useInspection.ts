@@ -16,7 +16,11 @@ import { useReadingsForm } from './useReadingsForm';
 
 const actions = { checkin: 'trip.checkIn', checkout: 'trip.checkOut' } as const;
 
-type Doubt = { reason: NonNullable<ReturnType<typeof odometerDoubt>>; km: number; knownKm: number };
+type Doubt = {
+  reason: NonNullable<ReturnType<typeof odometerDoubt>>;
+  km: number;
+  knownKm: number;
+};
 
 export type Inspection = ReturnType<typeof useInspection>;
 
@@ -36,7 +40,7 @@ export function useInspection(
   /** Submit was tapped, and goes ahead once the photos are up. */
   const [isHeld, setHeld] = useState(false);
   const [doubt, setDoubt] = useState<Doubt | null>(null);
- const [vouchedKm, setVouchedKm] = useState<number>();
+  const [vouchedKm, setVouchedKm] = useState<number>();
 
   const handing = useAction(actions[kind]);
   const writing = useTask(async (clean: Readings) => {
@@ -54,15 +58,15 @@ export function useInspection(
     return id;
   });
 
-  
-
   async function send(clean: Readings) {
     const km = clean.odometerKm;
     const reason = odometerDoubt(kind, km, known?.odometerKm);
     handing.clear();
     writing.clear();
-    if (photos.missing > 0 || photos.refusal) { scroller.current?.scrollTo({ y: 0 });
-    } else if (known && reason && km !== vouchedKm) { setDoubt({ reason, km, knownKm: known.odometerKm });
+    if (photos.missing > 0 || photos.refusal) {
+      scroller.current?.scrollTo({ y: 0 });
+    } else if (known && reason && km !== vouchedKm) {
+      setDoubt({ reason, km, knownKm: known.odometerKm });
     } else if (online && photos.waiting > 0) {
       setHeld(true);
     } else {

@@ -8,4 +8,5 @@ function watchKeyboard(listener: () => void) {
   return () => watches.forEach(watch => watch.remove());
 }
 
-export const useIsTyping = () => useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+export const useIsTyping = () =>
+  useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());

@@ -1,5 +1,9 @@
 import { useEffect } from 'react';
-import { toTyped, type OdometerUnit, type TypedReadings } from '@domain/readings';
+import {
+  toTyped,
+  type OdometerUnit,
+  type TypedReadings,
+} from '@domain/readings';
 import type { Readings } from '@domain/records/cars';
 import { typedReadingsSchema } from '@domain/schemas/readings';
 import { useDraft } from '@/hooks/useDraft';
@@ -8,18 +12,28 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Draft } from '@/store/drafts';
 import { readingsDraftKey, type HandoverStep } from '@/store/inspections';
 
-const lastUnit: Draft<OdometerUnit | null> = { key: 'odometerUnit', initial: null };
+const lastUnit: Draft<OdometerUnit | null> = {
+  key: 'odometerUnit',
+  initial: null,
+};
 
 export type ReadingsForm = ReturnType<typeof useReadingsForm>;
 
 /** Odometer and fuel, starting from what was typed before or else what is known. */
-export function useReadingsForm(bookingId: string, step: HandoverStep, known: Readings | null) {
+export function useReadingsForm(
+  bookingId: string,
+  step: HandoverStep,
+  known: Readings | null,
+) {
   const { usesMiles } = useFormat();
   const [usualUnit, rememberUnit] = useDraft(lastUnit);
-  const form = useDraftForm<TypedReadings, Readings>(typedReadingsSchema(known?.odometerKm), {
-    key: readingsDraftKey(bookingId, step),
-    initial: toTyped(known, usualUnit ?? (usesMiles ? 'mi' : 'km')),
-  });
+  const form = useDraftForm<TypedReadings, Readings>(
+    typedReadingsSchema(known?.odometerKm),
+    {
+      key: readingsDraftKey(bookingId, step),
+      initial: toTyped(known, usualUnit ?? (usesMiles ? 'mi' : 'km')),
+    },
+  );
   const { getValues, setValue } = form;
   const { odometerKm, fuelPct } = known ?? {};
 

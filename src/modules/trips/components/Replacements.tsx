@@ -11,7 +11,11 @@ export function Replacements({ booking }: { booking: Booking }) {
   return (
     needsAnotherCar(booking, now) && (
       <Section quiet title={t('detail.replacements')}>
-        <NearbyCars around={booking.delivery ?? booking.car} times={booking} exceptId={booking.vehicleId} />
+        <NearbyCars
+          around={booking.delivery ?? booking.car}
+          times={booking}
+          exceptId={booking.vehicleId}
+        />
       </Section>
     )
   );

@@ -18,7 +18,9 @@ export function TripClaims({ booking }: { booking: Booking }) {
   const format = useFormat();
   const me = useMe();
   const mayHaveAny = booking.lateHours > 0 || booking.completedAt !== null;
-  const source = useList(mayHaveAny ? claimsOfTrip(booking.id, me.id) : null, { keep: true });
+  const source = useList(mayHaveAny ? claimsOfTrip(booking.id, me.id) : null, {
+    keep: true,
+  });
   if (!source.data?.length && booking.openClaimIds.length === 0) {
     return null;
   }
@@ -38,10 +40,18 @@ export function TripClaims({ booking }: { booking: Booking }) {
                     ? t(`claims:stages.${stage}`)
                     : t('detail.claimUntil', {
                         stage: t(`claims:stages.${stage}`),
-                        time: format.time(dueAt, booking.timezone, 'shortMoment'),
+                        time: format.time(
+                          dueAt,
+                          booking.timezone,
+                          'shortMoment',
+                        ),
                       })
                 }
-                aside={<Text variant="heading">{format.money(amount, currency)}</Text>}
+                aside={
+                  <Text variant="heading">
+                    {format.money(amount, currency)}
+                  </Text>
+                }
                 onPress={() => navigation.navigate('Claim', { claimId: id })}
               />
             ))}
