@@ -55,7 +55,7 @@ scene('a renter’s trips', async ({ world, open, show }) => {
     bookingId: grand.booking.id,
     note: 'Sorry, it is in for a service that week.',
   });
-  await tap(page, 'Past 2', 'tab');
+  await tap(page, 'Past (2)', 'tab');
   await tap(page, /Maybach/);
   await expect(shown(page, 'Hold released')).toBeVisible();
   await show(page, 'trips-declined', { tall: 2100 });

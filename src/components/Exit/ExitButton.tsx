@@ -23,7 +23,7 @@ function ExitSheet({ booking, exit, onClose }: SheetProps) {
   const cancelling = useAction('trip.cancel');
   // It never falls under the thumb: only once the server has said that it fell.
   const [promised, setPromised] = useState(exit.refund);
-  const refund = Math.max(promised, exit.refund);
+  const refund = exit.name === 'leaveFree' ? exit.refund : promised;
   const { currency } = booking;
   const paid = amountKept(booking);
 

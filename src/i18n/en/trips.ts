@@ -153,7 +153,7 @@ export const trips = {
       request:
         'Withdraw while the host decides, and all {{amount}} is released.',
       full: 'Cancel before {{time}} and get all {{amount}} back. From then until the start, you get half.',
-      half: 'Cancel before {{time}} and get half back: {{amount}}. If the car is not back or fails twice to unlock, you can leave with a full refund.',
+      half: 'Cancel before {{time}} and get half back: {{amount}}.',
       none: 'The start has passed, so this trip cannot be cancelled. With no check-in by {{time}} it closes with no refund. Ask support if something went wrong.',
     },
     withdraw: {
@@ -174,6 +174,8 @@ export const trips = {
       text: 'The trip could not start, through no fault of yours, so you get everything back.',
       confirm: 'Cancel and get {{amount}} back',
     },
+    freeExits:
+      'Until 3 h after the start, cancelling is free if the car is not back, fails twice to unlock, or the licence you booked with was not checked in time.',
     halfText: 'The start is 24 h away or less, so you get half back.',
     total: 'Trip total',
     kept: 'Not refunded',

@@ -154,7 +154,7 @@ export const trips = {
       request:
         'Retirez votre demande avant la réponse de l’hôte : la totalité, soit {{amount}}, est libérée.',
       full: 'Annulez avant {{time}} et récupérez la totalité, soit {{amount}}. Ensuite, et jusqu’au départ, la moitié.',
-      half: 'Annulez avant {{time}} et récupérez la moitié, soit {{amount}}. Si la voiture n’est pas revenue ou refuse deux fois de s’ouvrir, tout vous est remboursé.',
+      half: 'Annulez avant {{time}} et récupérez la moitié, soit {{amount}}.',
       none: 'L’heure du départ est passée : ce trajet ne peut plus être annulé. Sans état des lieux d’ici {{time}}, il sera clos sans remboursement. En cas de problème, contactez l’assistance.',
     },
     withdraw: {
@@ -175,6 +175,8 @@ export const trips = {
       text: 'Le trajet n’a pas pu commencer, sans faute de votre part : tout vous est remboursé.',
       confirm: 'Annuler et récupérer {{amount}}',
     },
+    freeExits:
+      'Jusqu’à 3 h après le départ, l’annulation est gratuite si la voiture n’est pas revenue, refuse deux fois de s’ouvrir, ou si le permis fourni à la réservation n’a pas été vérifié à temps.',
     halfText:
       'Le départ est dans 24 h ou moins : la moitié vous est remboursée.',
     total: 'Total du trajet',

@@ -39,6 +39,11 @@ export function RenterCancel({ booking }: { booking: Booking }) {
           amount: format.money(exit?.refund ?? 0, booking.currency),
         })}
       </Text>
+      {period.terms !== 'request' && (
+        <Text variant="meta" colour="muted">
+          {t('exit.freeExits')}
+        </Text>
+      )}
       <ExitButton booking={booking} />
     </Section>
   );

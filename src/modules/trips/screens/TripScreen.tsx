@@ -37,10 +37,9 @@ function TripPage({ booking, party }: { booking: Booking; party: Party }) {
   const { car, status } = booking;
   const other = party === 'host' ? 'renter' : 'host';
   // Cancel is at the foot of the page, and what follows from it is at the top.
-  useEffect(
-    () => scroller.current?.scrollTo({ y: 0, animated: false }),
-    [status],
-  );
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [status]);
   return (
     <PhotoPage
       title={carName(car)}
