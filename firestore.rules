@@ -238,7 +238,18 @@ service cloud.firestore {
     // Support
 
     match /cases/{id} {
+      allow get: if isAbsent();
       allow read: if isUser(resource.data.userId) || isSupport();
+    }
+    match /deskLog/{id} {
+      allow read: if isSupport();
+    }
+    match /offsetMonths/{id} {
+      allow read: if isSupport();
+    }
+    // Only the work that keeps failing.
+    match /jobs/{id} {
+      allow read: if isSupport() && resource.data.attempts >= 3;
     }
 
     // Photos. The `photo` function serves the public ones to anyone.

@@ -1,6 +1,9 @@
 import type { Licence } from './records/people';
 import { dayOf } from './zones';
 
+/** A `neededAt` that sorts after every real one, which null would not. */
+export const NO_TRIP_AHEAD = Number.MAX_SAFE_INTEGER;
+
 type LicenceState = Pick<Licence, 'status' | 'expiry'> | null;
 
 /** Why this licence cannot book a trip that ends then. A pending one can. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { NO_TRIP_AHEAD } from '@domain/licence';
 import type { ActionName, InputOf, OutputOf } from '@domain/api';
 import type { Licence, User } from '@domain/records/people';
 import { Refused } from '@domain/refusal';
@@ -69,6 +70,7 @@ export async function addPerson(stage: Stage, options: PersonOptions = {}) {
         status: 'verified',
         rejectionReason: null,
         submittedAt: now,
+        neededAt: NO_TRIP_AHEAD,
         reviewedAt: licence.status === 'pending' ? null : now,
         ...licence,
       },

@@ -13,6 +13,8 @@ export type Licence = {
   rejectionReason: string | null;
   submittedAt: number;
   reviewedAt: number | null;
+  /** While it is pending: when its owner's next trip starts. */
+  neededAt: number;
 };
 
 /** The processor's reference to a card. The number never reaches us. */

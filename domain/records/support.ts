@@ -1,4 +1,25 @@
-export type TripCaseKind = 'lockedOut' | 'overdue' | 'noShow' | 'chargeFailed';
+import type { DeskActionName } from '../api/support';
+
+export const tripCaseKinds = [
+  'lockedOut',
+  'overdue',
+  'noShow',
+  'chargeFailed',
+] as const;
+export type TripCaseKind = (typeof tripCaseKinds)[number];
+
+export const reportedKinds = ['listing', 'review', 'message', 'user'] as const;
+export type Reported = { kind: (typeof reportedKinds)[number]; id: string };
+
+export const reportReasons = [
+  'unsafe',
+  'abusive',
+  'misleading',
+  'scam',
+  'private',
+  'other',
+] as const;
+export type ReportReason = (typeof reportReasons)[number];
 
 /** Something that waits for a person at the support desk. */
 export type SupportCase = {
@@ -7,10 +28,8 @@ export type SupportCase = {
   /** Who raised it, or on whose behalf the server did. They may read it. */
   userId: string;
   bookingId: string | null;
-  subject: {
-    kind: 'listing' | 'review' | 'message' | 'user';
-    id: string;
-  } | null;
+  /** What a report is about, whose that is, and what is wrong with it. */
+  report: (Reported & { ownerId: string; reason: ReportReason }) | null;
   text: string;
   status: 'open' | 'closed';
   answer: string;
@@ -18,4 +37,32 @@ export type SupportCase = {
   closedAt: number | null;
 };
 
-export type SupportRecords = { cases: SupportCase };
+export type LogSubject = {
+  kind: Reported['kind'] | 'trip' | 'claim' | 'case' | 'payout' | 'job';
+  id: string;
+};
+
+/** Never changed or deleted, so it names people by their ids alone. */
+export type LogEntry = {
+  id: string;
+  at: number;
+  /** Null for the operator's command. */
+  actorId: string | null;
+  action: DeskActionName | 'grantSupport' | 'revokeSupport';
+  subject: LogSubject;
+  /** Everyone whom it concerns. */
+  partyIds: string[];
+  money: { amount: number; currency: string } | null;
+  reason: string;
+};
+
+/** The emissions of the trips completed in a UTC month, under `YYYY-MM`. */
+export type OffsetMonth = { id: string; grams: number; trips: number };
+
+export type SupportRecords = {
+  cases: SupportCase;
+  deskLog: LogEntry;
+  offsetMonths: OffsetMonth;
+  /** Cars that were active when support took them out of search. */
+  withheldCars: { id: string };
+};

@@ -34,5 +34,6 @@ export const linkConfig: NonNullable<LinkingOptions<Routes>['config']> = {
     Cards: paths.cards,
     Inbox: 'inbox',
     Help: paths.help,
+    Desk: 'desk',
   },
 };

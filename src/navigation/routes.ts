@@ -3,7 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { PlatformProof } from '@domain/api/account';
 import type { Vehicle } from '@domain/records/cars';
-import type { SupportCase } from '@domain/records/support';
+import type { Reported } from '@domain/records/support';
+import type { QueueName } from '@domain/support/queues';
 import type { Day } from '@domain/zones';
 
 type OnTrip = { bookingId: string };
@@ -78,8 +79,16 @@ export type Routes = {
   // support
   Help: undefined;
   AskSupport: Partial<OnTrip> | undefined;
-  Report: NonNullable<SupportCase['subject']>;
+  Report: Reported;
   Desk: undefined;
+  DeskQueue: { queue: QueueName };
+  DeskLicence: { userId: string };
+  DeskClaim: { claimId: string };
+  DeskCase: { caseId: string };
+  DeskUser: { userId: string };
+  DeskTrip: OnTrip;
+  DeskLog: undefined;
+  DeskOffsets: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

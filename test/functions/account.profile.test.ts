@@ -83,6 +83,7 @@ test.each([{ number: 'X9999' }, { country: 'FR' }, { expiry: '2098-01-01' }])(
       status: 'pending',
       submittedAt: world.now(),
       reviewedAt: null,
+      neededAt: Number.MAX_SAFE_INTEGER,
     });
     expect(await photoIds()).toEqual([licence.photoUrl]);
   },

@@ -7,6 +7,7 @@ import { refuseIf, type UserCall } from '../core/action';
 import type { Work } from '../core/run';
 import { ownPhotos } from '../photos/ownership';
 import { deletePhoto } from '../photos/photoStore';
+import { nextStartOf } from '../support/followBooking';
 
 function saveDetails(work: Work, userId: string, details: PersonalDetails) {
   work.update('users', userId, pick(details, ['displayName', 'phone']));
@@ -77,6 +78,7 @@ export const submitLicence = (
         rejectionReason: null,
         submittedAt: work.now,
         reviewedAt: null,
+        neededAt: await nextStartOf(work, id),
       },
     });
   });

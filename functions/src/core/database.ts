@@ -41,6 +41,8 @@ export type Transaction = Reader & {
 };
 
 export type Database = Reader & {
+  /** Counts up to the query's limit. */
+  count(query: Query<Collection>): Promise<number>;
   transact<Result>(body: (tx: Transaction) => Promise<Result>): Promise<Result>;
 };
 
@@ -171,6 +173,8 @@ export function openDatabase(firestore: Firestore): Database {
       const { docs } = await toFirestoreQuery(firestore, query).get();
       return docs.map(doc => toRecord<C>(doc) as Records[C]);
     },
+    count: async query =>
+      (await toFirestoreQuery(firestore, query).count().get()).data().count,
     transact: body =>
       firestore.runTransaction(
         async tx => {

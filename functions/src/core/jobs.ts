@@ -53,7 +53,8 @@ export async function emptyOutbox(run: Run, handlers: JobHandlers) {
   }
 }
 
-const takeUp = (run: Run, id: string) =>
+/** Claims a job that is due for one more try. */
+export const takeUp = (run: Run, id: string) =>
   run.transact(async work => {
     const job = await work.get('jobs', id);
     if (!job || job.dueAt > work.now) {

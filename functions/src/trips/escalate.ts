@@ -1,4 +1,5 @@
 import type { TripCaseKind } from '@domain/records/support';
+import { newCase } from '@domain/support/cases';
 import type { Work } from '../core/run';
 import { saveBooking } from './saveBooking';
 
@@ -13,18 +14,16 @@ export async function escalate(
 ) {
   const booking = await work.need('bookings', bookingId);
   const id = tripCaseId(bookingId, kind);
-  work.set('cases', {
-    id,
-    kind,
-    userId: booking.renterId,
-    bookingId,
-    subject: null,
-    text: '',
-    status: 'open',
-    answer: '',
-    createdAt: work.now,
-    closedAt: null,
-  });
+  work.set(
+    'cases',
+    newCase({
+      id,
+      kind,
+      userId: booking.renterId,
+      bookingId,
+      createdAt: work.now,
+    }),
+  );
   const holdingCaseIds = [...new Set([...booking.holdingCaseIds, id])];
   await saveBooking(work, { ...booking, holdingCaseIds });
 }

@@ -4,6 +4,7 @@ import type { Work } from '../core/run';
 import { keepEarning } from '../hosting/followBooking';
 import { openThread } from '../messages/threads';
 import { startReviewTimer } from '../reviews/publish';
+import { countEmissions, keepLicenceNeed } from '../support/followBooking';
 import { keepCalendar } from './calendar';
 import { keepCounts } from './counts';
 
@@ -22,6 +23,8 @@ export const followers: Follower[] = [
   followClaimPayments,
   openThread,
   startReviewTimer,
+  keepLicenceNeed,
+  countEmissions,
   // Last, because those above may open a claim that holds the payout.
   keepEarning,
 ];
