@@ -5,7 +5,10 @@ import { useFormat } from './useFormat';
 /** A trip's times on one short line, naming a single day only once. */
 export function useSpanText({ start, end }: Span, zone: string) {
   const { time } = useFormat();
-  return dayOf(start, zone) === dayOf(end, zone)
-    ? `${time(start, zone)} – ${time(end, zone, 'clock')}`
-    : `${time(start, zone, 'shortMoment')} – ${time(end, zone, 'shortMoment')}`;
+  const ends =
+    dayOf(start, zone) === dayOf(end, zone)
+      ? [time(start, zone), time(end, zone, 'clock')]
+      : [start, end].map(each => time(each, zone, 'shortMoment'));
+  // A narrow screen breaks the line at the dash, never inside a time.
+  return ends.map(text => text.replace(/ /g, '\u00a0')).join(' – ');
 }

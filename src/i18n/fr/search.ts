@@ -13,6 +13,7 @@ export const search = {
   },
   car: {
     away: 'à {{distance}}',
+    instant: 'Immédiat',
     perHour: '/h',
     perDay: '/jour',
     total: '{{amount}} au total',
@@ -52,7 +53,10 @@ export const search = {
   },
   filters: {
     title: 'Filtres',
-    order: 'Tri',
+    order: 'Trier par',
+    nearest: 'Distance',
+    cheapest: 'Prix',
+    bestRated: 'Note',
     orderHint:
       'Le tri porte sur les voitures proches déjà trouvées, pas sur toutes.',
     mostTotal: 'Total maximum ({{currency}})',

@@ -110,7 +110,7 @@ function Tile({ car, km, offer, greyed }: Props) {
             <Row gap={3} style={styles.pill}>
               <Icon name="flash" size={12} colour="amber" />
               <Text variant="metaStrong" colour="onBrand">
-                {t('filters.instantBook')}
+                {t('car.instant')}
               </Text>
             </Row>
           )}

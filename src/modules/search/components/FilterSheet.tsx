@@ -101,7 +101,7 @@ export function FilterSheet({ localCurrency, onClose }: Props) {
         hint={order === 'nearest' ? undefined : t('filters.orderHint')}
         options={sortOrders.map(value => ({
           value,
-          label: t(`orders.${value}`),
+          label: t(`filters.${value}`),
         }))}
         value={order}
         onChange={setOrder}

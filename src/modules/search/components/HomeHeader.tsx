@@ -16,6 +16,8 @@ import { TypeTabs } from './TypeTabs';
 
 /** How much of the place and time bar lies on the green. */
 const OVERHANG = 49;
+/** The most characters that fit a small phone in the largest type. */
+const SHORT_GREETING = 13;
 
 export function HomeHeader() {
   const { t } = useTranslation('search');
@@ -23,6 +25,7 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const me = useMe();
   const unread = useList(unreadNotices(me.id));
+  const greeting = t('home.greeting', { name: me.displayName.split(' ')[0] });
   return (
     <View>
       <View style={styles.green}>
@@ -30,12 +33,12 @@ export function HomeHeader() {
         <Row gap={2} style={styles.greeting}>
           <Text
             role="heading"
-            variant="display"
+            variant={greeting.length > SHORT_GREETING ? 'total' : 'display'}
             colour="onBrand"
-            numberOfLines={1}
+            numberOfLines={2}
             grow
           >
-            {t('home.greeting', { name: me.displayName.split(' ')[0] })}
+            {greeting}
           </Text>
           <IconButton
             on="green"

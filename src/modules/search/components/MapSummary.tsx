@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LookFurther } from '@/components/CarList/LookFurther';
+import { Loaded } from '@/components/Loaded/Loaded';
 import { Text } from '@/components/Text/Text';
 import { useChoices } from '../hooks/useChoices';
 import type { Results } from '../hooks/useResults';
@@ -9,17 +10,18 @@ import { ResultsBar } from './ResultsBar';
 export function MapSummary({ results }: { results: Results }) {
   const { t } = useTranslation(['search', 'common']);
   const { radiusKm, choose } = useChoices();
-  const { data, refusal, hasMore } = results;
+  const { data, hasMore } = results;
   const isEmpty = data?.length === 0;
   return (
     <>
       <ResultsBar results={results} />
-      {!data && !refusal && (
-        <Text colour="muted">{t('common:states.loading')}</Text>
-      )}
-      {isEmpty && (
-        <Text>{t(hasMore ? 'results.noneYet' : 'results.none')}</Text>
-      )}
+      <Loaded source={results}>
+        {() =>
+          isEmpty && (
+            <Text>{t(hasMore ? 'results.noneYet' : 'results.none')}</Text>
+          )
+        }
+      </Loaded>
       {(isEmpty || hasMore) && (
         <LookFurther
           found={results}

@@ -1,6 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import type { Match } from '@domain/search/wish';
@@ -19,23 +25,26 @@ type Props = {
   results: Results;
   /** Stands where the cars would be, when there is nothing to search for. */
   instead: ReactNode;
+  onPull(): void;
   /** Scrolls away above the cars. */
   children: ReactNode;
 };
 
-export function ResultList({ results, instead, children }: Props) {
+export function ResultList({ results, instead, onPull, children }: Props) {
   const { t } = useTranslation('search');
   const format = useFormat();
   const styles = useStyles();
   const palette = usePalette();
   const { order, filters } = useChoices();
-  const { data, refusal, greyed } = results;
+  const { data, wish, refusal, greyed } = results;
   const [pulled, setPulled] = useState(false);
   const list = useRef<FlashListRef<Match>>(null);
   useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop(), [wish, order]);
 
   async function refresh() {
     setPulled(true);
+    onPull();
     await results.restart();
     setPulled(false);
   }

@@ -55,7 +55,7 @@ export function ResultsBar({ results }: { results: Results }) {
           onPress={() => setFiltering(true)}
         />
       </Row>
-      {failure && (
+      {results.data && failure && (
         <Callout
           tone="stopped"
           icon="alert-circle-outline"

@@ -35,11 +35,11 @@ export function usePhonePlace() {
     }
   }, [problem, setPlace]);
 
-  // It looks again on waking, which would nag someone who has said no.
-  const mayFollow = followsPhone && problem !== 'denied';
+  // Looking again on waking would nag someone who has not said yes.
+  const mayFollow = place?.name === null;
   useEffect(
     () => (mayFollow ? clock.onJump(follow) : undefined),
     [mayFollow, clock, follow],
   );
-  return problem;
+  return { problem, lookAgain: () => void (mayFollow && follow()) };
 }

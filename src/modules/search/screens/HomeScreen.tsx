@@ -21,9 +21,9 @@ export function HomeScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const locateProblem = usePhonePlace();
+  const { problem: locateProblem, lookAgain } = usePhonePlace();
   const results = useResults();
-  const { data, wish, refusal } = results;
+  const { data, wish } = results;
 
   const askForPlace = !wish && locateProblem && (
     <StateMessage
@@ -42,15 +42,15 @@ export function HomeScreen() {
       <View style={{ paddingTop: top }}>
         <OfflineBanner />
       </View>
-      <ResultList results={results} instead={askForPlace}>
+      <ResultList results={results} instead={askForPlace} onPull={lookAgain}>
         <HomeHeader />
         <Column gap={14} style={styles.lead}>
           <ResumeBooking />
           <LicenceReminder />
-          {wish && (data || !refusal) && <ResultsBar results={results} />}
+          {wish && <ResultsBar results={results} />}
         </Column>
       </ResultList>
-      {wish && (
+      {!!data?.length && (
         <Button
           small
           icon="map-outline"
