@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PersonalDetails } from '@domain/api/account';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { RowGroup } from '@/components/Section/RowGroup';
 import { useMe } from '@/hooks/useMe';
 import { DetailSheet } from './DetailSheet';
-import { RowGroup } from './RowGroup';
 
 export function AccountRows() {
   const { t } = useTranslation('account');

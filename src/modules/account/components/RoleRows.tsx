@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Party } from '@domain/records/trips';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { RowGroup } from '@/components/Section/RowGroup';
 import { Segments } from '@/components/Segments/Segments';
 import { useRole } from '@/hooks/useMe';
 import { useLicenceStanding } from '../hooks/useLicenceStanding';
-import { RowGroup } from './RowGroup';
 
 /** The role toggle, and what renting and hosting each need. */
 export function RoleRows() {

@@ -6,8 +6,8 @@ import { RefusalCallout } from '@/components/Callout/Callout';
 import { RuledCard } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { ConfirmSheet } from '@/components/Sheet/ConfirmSheet';
+import { useBlocking } from '@/hooks/useBlocking';
 import { useMe } from '@/hooks/useMe';
-import { useBlocking } from '../hooks/useBlocking';
 
 /** Report, block and unblock. */
 export function SafetyRows({

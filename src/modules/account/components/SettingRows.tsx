@@ -6,10 +6,10 @@ import type { Option } from '@/components/Chip/Chip';
 import type { IconName } from '@/components/Icon/Icon';
 import { Column } from '@/components/Layout/Layout';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { RowGroup } from '@/components/Section/RowGroup';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferences, type Preferences } from '@/store/preferences';
-import { RowGroup } from './RowGroup';
 
 type Props<Name extends keyof Preferences> = {
   name: Name;

@@ -6,11 +6,11 @@ import { ListRow } from '@/components/ListRow/ListRow';
 import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { Avatar } from '@/components/Person/Avatar';
+import { useBlocking } from '@/hooks/useBlocking';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useMe } from '@/hooks/useMe';
 import { usePerson } from '@/hooks/usePerson';
 import { sizes } from '@/theme/metrics';
-import { useBlocking } from '../hooks/useBlocking';
 
 type RowProps = { userId: string; onUnblock(): unknown };
 

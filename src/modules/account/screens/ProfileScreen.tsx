@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/Callout/Callout';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { PlainPage } from '@/components/Page/PlainPage';
+import { RowGroup } from '@/components/Section/RowGroup';
 import { useMe } from '@/hooks/useMe';
 import { AccountRows } from '../components/AccountRows';
 import { LegalRow } from '../components/LegalRow';
 import { ProfileFoot } from '../components/ProfileFoot';
 import { ProfileHead } from '../components/ProfileHead';
 import { RoleRows } from '../components/RoleRows';
-import { RowGroup } from '../components/RowGroup';
 import { SettingRows } from '../components/SettingRows';
 
 export function ProfileScreen() {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '@domain/records/messages';
 import { addDays, dayOf } from '@domain/zones';
+import { Bubble } from '@/components/Bubble/Bubble';
 import { Button } from '@/components/Button/Button';
 import { Tappable } from '@/components/Button/Tappable';
 import { Row } from '@/components/Layout/Layout';
@@ -13,7 +14,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import type { Outbox, Unsent } from '../hooks/useOutbox';
-import { Bubble } from './Bubble';
 
 export function DayLine({ at, zone }: { at: number; zone: string }) {
   const { t } = useTranslation('messages');

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { noticeRows, wordNotice } from '@domain/notices';
 import type { NoticeRow } from '@domain/notices/row';
 import type { Notice } from '@domain/records/messages';
+import { Age } from '@/components/Age/Age';
 import { Tappable } from '@/components/Button/Tappable';
 import { IconCircle, type IconName } from '@/components/Icon/Icon';
 import { Column, Row } from '@/components/Layout/Layout';
@@ -14,7 +15,6 @@ import { markNoticesRead } from '@/services/notices.service';
 import { fonts, radius } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { themedStyles } from '@/theme/theme';
-import { Age } from './Age';
 
 const looks: Record<NoticeRow['topic'], { name: IconName; tone: Tone }> = {
   trip: { name: 'car-sport-outline', tone: 'brand' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Thread } from '@domain/records/messages';
 import { otherParty, sideOf } from '@domain/threads';
+import { Age } from '@/components/Age/Age';
 import { CountBadge, shortCount } from '@/components/Badge/CountBadge';
 import { Tappable } from '@/components/Button/Tappable';
 import { Column, Row } from '@/components/Layout/Layout';
@@ -15,7 +16,6 @@ import { usePerson } from '@/hooks/usePerson';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { useUnsent } from '../hooks/useOutbox';
-import { Age } from './Age';
 
 function LastWords({ thread, unread }: { thread: Thread; unread: boolean }) {
   const { t } = useTranslation('messages');

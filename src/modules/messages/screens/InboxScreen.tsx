@@ -4,6 +4,7 @@ import { latestNotices } from '@domain/queries/messages';
 import { IconButton } from '@/components/Button/IconButton';
 import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
+import { RuledList } from '@/components/RuledList/RuledList';
 import { toast } from '@/helpers/toast';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,7 +13,6 @@ import { useList, usePagedList } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { NoticeItem } from '../components/NoticeItem';
 import { PermissionCallout } from '../components/PermissionCallout';
-import { RuledList } from '../components/RuledList';
 
 function ReadAllButton() {
   const { t } = useTranslation('messages');

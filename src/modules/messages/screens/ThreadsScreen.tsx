@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { threadsOf } from '@domain/queries/messages';
 import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
+import { RuledList } from '@/components/RuledList/RuledList';
 import { useMe, useRole } from '@/hooks/useMe';
 import { usePagedList } from '@/hooks/useRecords';
-import { RuledList } from '../components/RuledList';
 import { ThreadRow } from '../components/ThreadRow';
 
 const FIRST_PAGE = 15;

@@ -1,8 +1,8 @@
 import { union, without } from 'es-toolkit';
 import { limits } from '@domain/limits';
 import { Refused } from '@domain/refusal';
-import { useMe } from '@/hooks/useMe';
-import { useTask } from '@/hooks/useTask';
+import { useMe } from './useMe';
+import { useTask } from './useTask';
 import { useBackend } from '@/providers/outside';
 import { changeOwnUser } from '@/services/ownUser.service';
 

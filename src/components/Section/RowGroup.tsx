@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { RuledCard } from '@/components/Card/Card';
-import { Section } from '@/components/Section/Section';
+import { RuledCard } from '../Card/Card';
+import { Section } from './Section';
 
 type Props = { title: string; children: ReactNode };
 

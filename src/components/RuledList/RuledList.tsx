@@ -1,8 +1,8 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '@/components/Loaded/Loaded';
-import { Spinner } from '@/components/Loaded/StateMessage';
+import { Loaded } from '../Loaded/Loaded';
+import { Spinner } from '../Loaded/StateMessage';
 import type { Loadable } from '@/hooks/loadable';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { sizes } from '@/theme/metrics';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
 import { DAY, HOUR, MINUTE } from '@domain/time';
-import { Text } from '@/components/Text/Text';
+import { Text } from '../Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text } from '@/components/Text/Text';
+import { Text } from '../Text/Text';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
