@@ -72,7 +72,7 @@ export const booking = {
   },
   car: {
     title: 'Car',
-    instant: 'Instant booking',
+    instant: 'Instant book',
     perHour: 'an hour',
     perDay: 'a day',
     minimum: '{{hours}} h minimum',
