@@ -6,10 +6,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { usePerson } from '@/hooks/usePerson';
 import { usePagedList } from '@/hooks/useRecords';
-import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
 import { Column, Row } from '../Layout/Layout';
 import { Loaded } from '../Loaded/Loaded';
+import { ShowMore } from '../Loaded/ShowMore';
 import { Avatar } from '../Person/Avatar';
 import { Text } from '../Text/Text';
 import { Stars } from './Rating';
@@ -70,15 +70,7 @@ export function ReviewList({
             .map(review => (
               <ReviewItem key={review.id} review={review} />
             ))}
-          {(list.hasMore || list.loadingMore) && (
-            <Button
-              kind="outline"
-              small
-              label={t('showMore')}
-              busy={list.loadingMore}
-              onPress={list.loadMore}
-            />
-          )}
+          <ShowMore list={list} />
         </Column>
       )}
     </Loaded>
