@@ -21,15 +21,18 @@ export function ProfileHead() {
   const [editing, setEditing] = useState(false);
   return (
     <Column align="center" gap={10}>
-      <Tappable
-        aria-label={t('avatar.change')}
-        onPress={() => setEditing(true)}
-      >
+      <View>
         <Avatar person={me} size={96} />
-        <View style={styles.camera}>
-          <IconCircle name="camera" size={30} />
-        </View>
-      </Tappable>
+        <Tappable
+          aria-label={t('avatar.change')}
+          onPress={() => setEditing(true)}
+          style={styles.cover}
+        >
+          <View style={styles.camera}>
+            <IconCircle name="camera" size={30} />
+          </View>
+        </Tappable>
+      </View>
       <Column gap={0} style={styles.words}>
         <Text variant="total" centred>
           {me.displayName}
@@ -54,6 +57,7 @@ export function ProfileHead() {
 
 const useStyles = themedStyles(palette => ({
   words: { alignSelf: 'stretch' },
+  cover: { position: 'absolute', inset: 0 },
   camera: {
     position: 'absolute',
     right: -4,
