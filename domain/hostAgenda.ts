@@ -1,5 +1,13 @@
 import { partition, sortBy } from 'es-toolkit';
 import { deadlines } from './booking/deadlines';
+import { carsOfHost } from './queries/core';
+import {
+  activeTripsOfHost,
+  aFailedPayoutOf,
+  checkOutsToReview,
+  nextStartsOfHost,
+  requestsToHost,
+} from './queries/hosting';
 import type { Booking } from './records/trips';
 
 export type OpenTrips = Record<
@@ -8,6 +16,20 @@ export type OpenTrips = Record<
 >;
 
 export type Handover = { booking: Booking; edge: 'start' | 'end' };
+
+const MOST_HANDOVERS = 5;
+/** Of each kind. The rest move up as these are dealt with. */
+const MOST_TASKS = 100;
+
+/** Only what is still open, so past trips add nothing to a dashboard's cost. */
+export const dashboardQueries = (hostId: string) => ({
+  cars: carsOfHost(hostId),
+  requested: requestsToHost(hostId, MOST_TASKS),
+  confirmed: nextStartsOfHost(hostId, MOST_HANDOVERS),
+  active: activeTripsOfHost(hostId),
+  toReview: checkOutsToReview(hostId, MOST_TASKS),
+  failedPayouts: aFailedPayoutOf(hostId),
+});
 
 /** What a host must see to, and the handovers ahead, each most pressing first. */
 export function hostAgenda(trips: OpenTrips, now: number) {
@@ -23,6 +45,9 @@ export function hostAgenda(trips: OpenTrips, now: number) {
       // A host who has filed a claim has reviewed the check-out.
       trip => trip.status === 'completed' && now <= deadlines.claim(trip),
     ),
-    handovers: sortBy(handovers, [({ booking, edge }) => booking[edge]]),
+    handovers: sortBy(handovers, [({ booking, edge }) => booking[edge]]).slice(
+      0,
+      MOST_HANDOVERS,
+    ),
   };
 }

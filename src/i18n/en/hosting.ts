@@ -16,11 +16,11 @@ export const hosting = {
     earn: 'Keep {{percent}}% of your price',
     earnHint: 'Sent to your bank {{wait}} after each trip.',
     schedule: 'Share it when it suits you',
-    scheduleHint: 'Block any hours, approve each renter, or pause.',
+    scheduleHint: 'Block any hours, or pause at any time.',
     handover: 'No need to meet',
     handoverHint: 'Renters unlock by phone or from a lockbox.',
     evidence: 'See how it came back',
-    evidenceHint: 'Photos and readings before and after every trip.',
+    evidenceHint: 'Photos before and after every trip.',
   },
   needs: {
     title: 'Needs you',
@@ -108,7 +108,7 @@ export const hosting = {
   },
   waiting: {
     title: 'Waiting',
-    trip: 'The trip is not over.',
+    trip: 'The trip is not over. Expected on {{time}}.',
     time: 'Pays out on {{time}}.',
     claim: 'Held until the claim is settled.',
     claimStep: 'Its next deadline is {{time}}.',
@@ -122,6 +122,9 @@ export const hosting = {
   payouts: {
     title: 'Payouts',
     history: 'History',
+    includes_one: 'Includes a payout below that has not gone through.',
+    includes_other:
+      'Includes {{count}} payouts below that have not gone through.',
     nextTry: 'Next try {{time}}',
     none: 'No payouts yet',
     noneHint: 'Each one will show here, with its trips and fees.',

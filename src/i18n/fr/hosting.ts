@@ -16,12 +16,11 @@ export const hosting = {
     earn: 'Gardez {{percent}} % de votre prix',
     earnHint: 'Versés sur votre compte {{wait}} après chaque trajet.',
     schedule: 'Louez quand ça vous arrange',
-    scheduleHint:
-      'Bloquez des créneaux, validez chaque demande ou faites une pause.',
+    scheduleHint: 'Bloquez des créneaux ou faites une pause.',
     handover: 'Pas besoin de rendez-vous',
     handoverHint: 'Le locataire ouvre avec son téléphone ou une boîte à clés.',
     evidence: 'Vérifiez son état au retour',
-    evidenceHint: 'Photos et relevés avant et après chaque trajet.',
+    evidenceHint: 'Des photos avant et après chaque trajet.',
   },
   needs: {
     title: 'À traiter',
@@ -36,7 +35,7 @@ export const hosting = {
     reviewLeft: 'Encore {{left}} pour accepter ou réclamer',
     payoutFailed: 'Un versement de {{amount}} a échoué',
     checkBank: 'Vérifiez vos coordonnées bancaires avant le {{time}}.',
-    accountHint: 'D’ici là, vos revenus vous attendent ici.',
+    accountHint: 'D’ici là, nous gardons vos revenus de côté.',
   },
   handovers: {
     title: 'Prochains départs et retours',
@@ -113,7 +112,7 @@ export const hosting = {
   },
   waiting: {
     title: 'En attente',
-    trip: 'Le trajet n’est pas terminé.',
+    trip: 'Le trajet n’est pas terminé. Versement prévu le {{time}}.',
     time: 'Versement le {{time}}.',
     claim: 'Retenu jusqu’au règlement de la réclamation.',
     claimStep: 'Prochaine échéance le {{time}}.',
@@ -127,6 +126,9 @@ export const hosting = {
   payouts: {
     title: 'Versements',
     history: 'Historique',
+    includes_one: 'Dont un versement ci-dessous qui n’a pas abouti.',
+    includes_other:
+      'Dont {{count}} versements ci-dessous qui n’ont pas abouti.',
     nextTry: 'Nouvel essai le {{time}}',
     none: 'Pas encore de versement',
     noneHint: 'Chacun s’affichera ici, avec ses trajets et ses frais.',

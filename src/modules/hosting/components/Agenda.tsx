@@ -7,7 +7,7 @@ import { RuledCard } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { Section } from '@/components/Section/Section';
 import { useNow } from '@/hooks/useNow';
-import { HANDOVERS_SHOWN, type Dashboard } from '../hooks/useDashboard';
+import type { Dashboard } from '../hooks/useDashboard';
 import { usePayoutTask } from '../hooks/usePayoutTask';
 import { CheckOutRow, HandoverRow, OverdueRow } from './agendaRows';
 import { Folded } from './Folded';
@@ -55,7 +55,7 @@ export function Agenda({ dashboard }: { dashboard: Dashboard }) {
       {handovers.length > 0 && (
         <Section title={t('handovers.title')}>
           <RuledCard>
-            {handovers.slice(0, HANDOVERS_SHOWN).map(each => (
+            {handovers.map(each => (
               <HandoverRow key={each.edge + each.booking.id} {...each} />
             ))}
           </RuledCard>

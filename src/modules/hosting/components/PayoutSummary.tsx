@@ -7,12 +7,13 @@ import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { EarningBreakdown } from './EarningBreakdown';
+import { Figure } from './Figure';
 import { PayoutAccountCard } from './PayoutAccountCard';
 import { PayoutBadge, statusTime } from './PayoutRow';
 
 export function PayoutSummary({ payout }: { payout: Payout }) {
   const { t } = useTranslation('hosting');
-  const { money, time } = useFormat();
+  const { time } = useFormat();
   const { status, currency, timezone, trips } = payout;
   const style = status === 'paid' ? 'fullDate' : 'moment';
   // Support may open a host's payout too.
@@ -21,9 +22,7 @@ export function PayoutSummary({ payout }: { payout: Payout }) {
     <>
       <Column gap={8} align="center">
         <PayoutBadge status={status} />
-        <Text variant="welcome" centred>
-          {money(payout.amount, currency)}
-        </Text>
+        <Figure amount={payout.amount} currency={currency} />
         <Text colour="muted" centred>
           {t(`payout.${status}.text`, {
             time: time(statusTime(payout), timezone, style),

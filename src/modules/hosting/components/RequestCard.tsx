@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { carName } from '@domain/format';
 import type { Booking } from '@domain/records/trips';
+import { dayOf } from '@domain/zones';
 import { RuledCard } from '@/components/Card/Card';
 import { Column, Row } from '@/components/Layout/Layout';
 import { ListRow } from '@/components/ListRow/ListRow';
@@ -15,10 +16,10 @@ export function RequestCard({ booking }: { booking: Booking }) {
   const { t } = useTranslation('hosting');
   const navigation = useNavigation();
   const format = useFormat();
-  const { id: bookingId, start, end, delivery } = booking;
+  const { id: bookingId, start, end, timezone, delivery } = booking;
   const car = carName(booking.car);
-  const at = (time: number) =>
-    format.time(time, booking.timezone, 'shortMoment');
+  const endsThatDay = dayOf(start, timezone) === dayOf(end, timezone);
+  const until = format.time(end, timezone, endsThatDay ? 'clock' : 'moment');
   return (
     <Column role="group" aria-label={t('needs.request', { car })}>
       <RuledCard>
@@ -26,7 +27,7 @@ export function RequestCard({ booking }: { booking: Booking }) {
           <ListRow
             leading={<CarThumb photoUrl={booking.car.photoUrl} />}
             title={car}
-            detail={`${at(start)} – ${at(end)}`}
+            detail={`${format.time(start, timezone)} – ${until}`}
             onPress={() => navigation.navigate('Trip', { bookingId })}
           />
           <Row justify="space-between" wrap>

@@ -43,7 +43,7 @@ export function WaitingRow({ earning }: { earning: Earning }) {
   const sentences = [
     t(`waiting.${reason}`, at(notBefore)),
     claim?.dueAt && t('waiting.claimStep', at(claim.dueAt)),
-    reason === earning.heldBy &&
+    ['claim', 'support', 'payment'].includes(reason) &&
       now < notBefore &&
       t('waiting.notBefore', at(notBefore)),
   ];

@@ -3,15 +3,14 @@ import { Card } from '@/components/Card/Card';
 import { ChipChoice } from '@/components/Chip/Chip';
 import { Column } from '@/components/Layout/Layout';
 import { Text } from '@/components/Text/Text';
-import { useFormat } from '@/hooks/useFormat';
 import type { EarningsView } from '../hooks/useEarnings';
 import { useMonthName } from '../hooks/useMonths';
 import { CarEarnings } from './CarEarnings';
 import { EarningsChart } from './EarningsChart';
+import { Figure } from './Figure';
 
 export function YearOfEarnings({ view }: { view: EarningsView }) {
   const { t } = useTranslation('hosting');
-  const { money } = useFormat();
   const monthName = useMonthName();
   const { currencies, currency, month, year } = view;
   return (
@@ -30,9 +29,7 @@ export function YearOfEarnings({ view }: { view: EarningsView }) {
             <Text variant="capital" colour="muted">
               {month ? monthName(month) : t('earnings.ofYear', { year })}
             </Text>
-            <Text variant="display" colour="brandText">
-              {money(view.earned, currency)}
-            </Text>
+            <Figure amount={view.earned} currency={currency} />
           </Column>
           <EarningsChart view={view} />
         </Card>

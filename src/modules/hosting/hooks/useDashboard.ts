@@ -1,13 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import type { OpenTrips } from '@domain/hostAgenda';
-import { carsOfHost } from '@domain/queries/core';
-import {
-  activeTripsOfHost,
-  aFailedPayoutOf,
-  checkOutsToReview,
-  nextStartsOfHost,
-  requestsToHost,
-} from '@domain/queries/hosting';
+import { dashboardQueries, type OpenTrips } from '@domain/hostAgenda';
 import type { Vehicle } from '@domain/records/cars';
 import type { Balance, Payout } from '@domain/records/earnings';
 import type { Loadable } from '@/hooks/loadable';
@@ -20,22 +12,19 @@ export type Dashboard = OpenTrips & {
   failedPayouts: Payout[];
 };
 
-export const HANDOVERS_SHOWN = 5;
-/** Of each kind. The rest move up as these are dealt with. */
-const MOST_TASKS = 50;
 const kept = { keep: true };
 
-/** Reads only open trips and totals, so past trips add nothing to its cost. */
 export function useDashboard(): Loadable<Dashboard> {
   const { id } = useMe();
+  const queries = dashboardQueries(id);
   const reads = {
-    cars: useList(carsOfHost(id), kept),
-    requested: useList(requestsToHost(id, MOST_TASKS), kept),
-    confirmed: useList(nextStartsOfHost(id, HANDOVERS_SHOWN), kept),
-    active: useList(activeTripsOfHost(id), kept),
-    toReview: useList(checkOutsToReview(id, MOST_TASKS), kept),
+    cars: useList(queries.cars, kept),
+    requested: useList(queries.requested, kept),
+    confirmed: useList(queries.confirmed, kept),
+    active: useList(queries.active, kept),
+    toReview: useList(queries.toReview, kept),
+    failedPayouts: useList(queries.failedPayouts, kept),
     balance: useRecord('balances', id, kept),
-    failedPayouts: useList(aFailedPayoutOf(id), kept),
   } satisfies { [Part in keyof Dashboard]: Loadable<Dashboard[Part]> };
 
   const missing = Object.values(reads).filter(read => read.data === undefined);

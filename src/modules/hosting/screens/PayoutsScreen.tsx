@@ -8,7 +8,8 @@ import { usePagedList } from '@/hooks/useRecords';
 import { HeadedList } from '../components/HeadedList';
 import { PayoutAccountCard } from '../components/PayoutAccountCard';
 import { PayoutRow } from '../components/PayoutRow';
-import { PendingTotal, WaitingMoney } from '../components/WaitingMoney';
+import { PendingTotal } from '../components/PendingTotal';
+import { WaitingMoney } from '../components/WaitingMoney';
 
 export function PayoutsScreen() {
   const { t } = useTranslation('hosting');
@@ -23,7 +24,7 @@ export function PayoutsScreen() {
           <HeadedList
             above={
               <>
-                <PendingTotal />
+                <PendingTotal payouts={payouts} />
                 <PayoutAccountCard />
                 <WaitingMoney />
               </>
