@@ -19,7 +19,7 @@ export function Folded<Item>({ items, first, children }: Props<Item>) {
       {shown.length > 0 && children(shown)}
       {count > 0 && (
         <Button
-          kind="quiet"
+          kind="outline"
           small
           label={t('showRest', { count })}
           onPress={() => setOpen(true)}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { waitingEarnings } from '@domain/queries/hosting';
-import { Button } from '@/components/Button/Button';
 import { RuledCard } from '@/components/Card/Card';
 import { Loaded } from '@/components/Loaded/Loaded';
+import { ShowMore } from '@/components/Loaded/ShowMore';
 import { Section } from '@/components/Section/Section';
 import { useMe } from '@/hooks/useMe';
 import { usePagedList } from '@/hooks/useRecords';
@@ -10,7 +10,7 @@ import { WaitingRow } from './WaitingRow';
 
 /** Earnings that are in no payout yet, the soonest to be paid first. */
 export function WaitingMoney() {
-  const { t } = useTranslation(['hosting', 'common']);
+  const { t } = useTranslation('hosting');
   const { id } = useMe();
   const list = usePagedList(limit => waitingEarnings(id, limit), {
     first: 5,
@@ -26,15 +26,7 @@ export function WaitingMoney() {
                 <WaitingRow key={earning.id} earning={earning} />
               ))}
             </RuledCard>
-            {(list.hasMore || list.loadingMore) && (
-              <Button
-                kind="quiet"
-                small
-                label={t('common:showMore')}
-                busy={list.loadingMore}
-                onPress={list.loadMore}
-              />
-            )}
+            <ShowMore list={list} />
           </Section>
         )
       }

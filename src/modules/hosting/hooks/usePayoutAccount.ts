@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { useAnswer } from '@/hooks/useAnswer';
+import { useEffect, useEffectEvent } from 'react';
+import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import { useTask } from '@/hooks/useTask';
 import { useDevice } from '@/providers/outside';
@@ -8,19 +8,26 @@ import { perform } from '@/store/outside';
 
 /** The account's status, and the task that opens its page at the processor. */
 export function usePayoutAccount() {
-  const device = useDevice();
+  const { clock, openUrl } = useDevice();
   const dispatch = useAppDispatch();
   const status = useMe().payoutStatus;
-  const { retry: refresh } = useAnswer(
-    'payout.connect',
-    status === 'pending' ? {} : null,
-  );
-  // The app wakes when the host comes back from the processor's page.
-  useEffect(() => device.clock.onJump(refresh), [device, refresh]);
+
+  // A refresh that fails is not shown: the server keeps asking by itself.
+  const refresh = useAction('payout.connect');
+  const refreshIfPending = useEffectEvent(() => {
+    if (status === 'pending') {
+      void refresh.run({});
+    }
+  });
+  useEffect(() => {
+    refreshIfPending();
+    // The app wakes when the host comes back from the processor's page.
+    return clock.onJump(() => refreshIfPending());
+  }, [clock]);
 
   const opening = useTask(async () => {
     const { url } = await dispatch(perform('payout.connect', {}));
-    await device.openUrl(url);
+    await openUrl(url);
   });
   return { status, opening };
 }
