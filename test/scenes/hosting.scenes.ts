@@ -71,7 +71,7 @@ scene('a busy host', async ({ world, open, show }) => {
 
   const page = await open(host, 'hosting', asHost);
   await expect(shown(page, 'Overdue: Ford F-150')).toBeVisible();
-  await show(page, 'hosting-dashboard', { tall: 1700 });
+  await show(page, 'hosting-dashboard', { tall: 1520 });
   await tap(page, /^This month: \$/);
   await expect(shown(page, '9ELC303')).toBeVisible();
   await show(page, 'hosting-earnings');

@@ -108,7 +108,7 @@ export const hosting = {
   },
   waiting: {
     title: 'Waiting',
-    trip: 'The trip is not over. Expected on {{time}}.',
+    trip: 'The trip is not over. Payout expected on {{time}}.',
     time: 'Pays out on {{time}}.',
     claim: 'Held until the claim is settled.',
     claimStep: 'Its next deadline is {{time}}.',
