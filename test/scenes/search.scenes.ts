@@ -1,4 +1,5 @@
 import { cities } from '@dev/demo/catalogue/cities';
+import { MINUTE } from '@domain/time';
 import { expect, setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
 import { dragMap } from '../support/search';
@@ -110,4 +111,22 @@ scene('pinning an address', async ({ world, open, show }) => {
   await show(page, 'search-address');
   await tap(page, 'Confirm place');
   await expect(page.getByRole('radio', { name: /1 Broadway/ })).toBeChecked();
+});
+
+scene('another car at short notice', async ({ world, open, show }) => {
+  const { host, renter, booking } = await world.trip('confirmed');
+  const { terms, art } = cities[0].cars[0];
+  const other = await world.car(await world.person(), { ...terms, art });
+  await world.setClock(booking.start - 20 * MINUTE);
+  await host.call('trip.cancelAsHost', {
+    bookingId: booking.id,
+    note: 'Flat tyre.',
+  });
+  const page = await open(renter, `trips/${booking.id}`);
+  await until(page, 'Booking needs 1 h notice');
+  await until(page, 'Tesla Model 3');
+  await show(page, 'search-nearby', { tall: 1200 });
+  await tap(page, /^Tesla Model 3/);
+  await expect(page).toHaveURL(`cars/${other.id}`);
+  await expect(page.getByRole('button', { name: /^Book/ })).toBeEnabled();
 });
