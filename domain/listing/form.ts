@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { isEqual, pick, pickBy } from 'es-toolkit';
 import type { Point } from '../geo';
 import { toDecimal } from '../money';
 import type { ListingTerms, Vehicle, VehicleSecrets } from '../records/cars';
@@ -84,7 +84,7 @@ export const blankForm = (currency: string): ListingForm => ({
 });
 
 export function formOfCar(car: Vehicle, secrets: VehicleSecrets): ListingForm {
-  // Without its zeros, 12.000 dinars cannot be taken for twelve thousand.
+  // Never three decimals, because 12.345 dinars could be read as thousands.
   const typed = (amount: number) => {
     const plain = String(Number(toDecimal(amount, car.currency)));
     return /\.(\d|\d{3})$/.test(plain) ? `${plain}0` : plain;
@@ -115,6 +115,15 @@ export const copyOfForm = (form: ListingForm): ListingForm => ({
   isPaired: false,
   lockboxCode: '',
 });
+
+/** What a draft must keep. Amounts and their currency only ever go together. */
+export function changesIn(form: ListingForm, start: ListingForm) {
+  const changes = pickBy(form, (value, name) => !isEqual(value, start[name]));
+  const moneyNames = [...amountNames, 'currency'] as const;
+  return moneyNames.some(name => name in changes)
+    ? { ...changes, ...pick(form, moneyNames) }
+    : changes;
+}
 
 /** One rule a line, without the bullets that people put before them. */
 export const rulesIn = (text: string) =>

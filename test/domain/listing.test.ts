@@ -3,7 +3,12 @@ import { truck } from '@dev/world/cars';
 import { planOfSpan, spanOfPlan } from '@domain/listing/blockPlan';
 import { breakEvenHours } from '@domain/listing/breakEven';
 import { carMatches, weekOfCar } from '@domain/listing/fleet';
-import { blankForm, copyOfForm, formOfCar } from '@domain/listing/form';
+import {
+  blankForm,
+  changesIn,
+  copyOfForm,
+  formOfCar,
+} from '@domain/listing/form';
 import { publicCar } from '@domain/listing/publicCar';
 import { quoteTrip } from '@domain/pricing';
 import { listingFormSchema } from '@domain/schemas/listingForm';
@@ -108,6 +113,14 @@ test.each([
 ])('a copy of a %s car needs its own plate and %s', (accessMethod, code) => {
   const copy = copyOfForm(formOf({ accessMethod, lockboxCode: '4821' }));
   expect(read(copy)).toEqual({ plate: 'string.empty', [code]: 'string.empty' });
+});
+
+test('a drafted price keeps its currency if the listing changes meanwhile', () => {
+  const changes = changesIn({ ...formOf(), priceHour: '12' }, formOf());
+  expect(
+    read({ ...formOf({ currency: 'JPY' }), ...changes }).terms,
+  ).toMatchObject({ currency: 'USD', priceHour: 1200, priceDay: 6000 });
+  expect(changesIn(formOf(), formOf())).toEqual({});
 });
 
 test('there is a break-even exactly when the daily price can apply', () => {

@@ -144,6 +144,11 @@ test('listing: a copy becomes a second car, and the first is deleted', async ({
   await fill(page, { 'Pairing code': '222 333' });
   await tap(page, 'Save and publish');
 
+  // A published draft is gone, so the next copy starts afresh.
+  await tap(page, /^Copy this listing/);
+  await expect(field(page, 'Number plate')).toHaveValue('');
+  await tap(page, 'Back');
+
   await tap(page, 'Delete listing');
   await tap(page, 'Delete for good');
   await expect(shown(page, 'The listing is deleted')).toBeVisible();

@@ -32,12 +32,15 @@ export function HostCarRow({ car }: { car: Vehicle }) {
             <Text variant="row" numberOfLines={2}>
               {carName(car)}
             </Text>
-            <Text variant="meta" colour="muted">
-              {t('prices.both', {
-                hour: money(car.priceHour, car.currency),
-                day: money(car.priceDay, car.currency),
-              })}
-            </Text>
+            <Row wrap style={styles.prices}>
+              {(['priceHour', 'priceDay'] as const).map(rate => (
+                <Text key={rate} variant="meta" colour="muted">
+                  {t(`prices.${rate}`, {
+                    price: money(car[rate], car.currency),
+                  })}
+                </Text>
+              ))}
+            </Row>
             <CarStatusBadge car={car} />
           </Column>
         </Row>
@@ -49,5 +52,6 @@ export function HostCarRow({ car }: { car: Vehicle }) {
 
 const styles = StyleSheet.create({
   opener: { flex: 1, paddingVertical: 12 },
+  prices: { rowGap: 0 },
   photo: { width: 76, height: 64, borderRadius: radius.field },
 });

@@ -111,11 +111,12 @@ export const listing = {
     title: 'Prices',
     hour: 'Hourly price',
     day: 'Daily price',
-    both: '{{hour}}/h · {{day}}/day',
+    priceHour: '{{price}}/h',
+    priceDay: '{{price}}/day',
     fee: 'You are paid in this currency, less a {{percent}}% host fee.',
     youEarn: 'You earn {{earned}}',
     breakEven:
-      'At {{hours}} h a trip costs {{cost}}, more than a day. Your daily price applies from 24 h.',
+      'From {{hours}} h ({{cost}}) a whole day costs less, so we offer those renters the day if the car is free.',
     neverDaily:
       '24 h by the hour cost only {{cost}}, so your daily price would never apply.',
   },
@@ -196,7 +197,6 @@ export const listing = {
     end: 'End',
     confirm: 'Block',
     remove: 'Remove',
-    openTrip: 'Open that trip',
   },
   weekly: {
     title: 'Your weekly hours',

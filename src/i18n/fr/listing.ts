@@ -42,7 +42,7 @@ export const listing = {
   },
   editor: {
     new: 'Proposer une voiture',
-    edit: 'Modifier l’annonce',
+    edit: 'Votre annonce',
     preview: 'Aperçu',
     publish: 'Publier l’annonce',
     save: 'Enregistrer',
@@ -120,11 +120,12 @@ export const listing = {
     title: 'Prix',
     hour: 'Prix par heure',
     day: 'Prix par jour',
-    both: '{{hour}}/h · {{day}}/jour',
+    priceHour: '{{price}}/h',
+    priceDay: '{{price}}/jour',
     fee: 'Vos gains sont versés dans cette devise, moins {{percent}} % de commission.',
     youEarn: 'Vous gagnez {{earned}}',
     breakEven:
-      'À {{hours}} h, un trajet coûte {{cost}}, plus qu’une journée. Le prix par jour s’applique dès 24 h.',
+      'Dès {{hours}} h ({{cost}}), la journée revient moins cher : nous la proposons alors, si elle est libre.',
     neverDaily:
       '24 h au tarif horaire ne coûtent que {{cost}} : votre prix par jour ne s’appliquerait jamais.',
   },
@@ -206,7 +207,6 @@ export const listing = {
     end: 'Fin',
     confirm: 'Bloquer',
     remove: 'Retirer',
-    openTrip: 'Ouvrir ce trajet',
   },
   weekly: {
     title: 'Vos heures hebdomadaires',

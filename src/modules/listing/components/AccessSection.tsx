@@ -14,7 +14,10 @@ const icons = {
 
 export function AccessSection() {
   const { t } = useTranslation(['listing', 'common']);
-  const { value: method, onChange } = useListingField('accessMethod');
+  const { value: method, onChange } = useListingField('accessMethod', [
+    'pairingCode',
+    'lockboxCode',
+  ]);
   const isPaired = useListingField('isPaired').value;
   const code = method === 'connected' ? 'pairingCode' : 'lockboxCode';
   const hint = method === 'connected' && isPaired ? 'paired' : code;

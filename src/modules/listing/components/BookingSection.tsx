@@ -8,7 +8,10 @@ import { ListingAmount, ListingText } from './ListingFields';
 export function BookingSection() {
   const { t } = useTranslation('listing');
   const instant = useListingField('instantBook');
-  const delivery = useListingField('deliveryEnabled');
+  const delivery = useListingField('deliveryEnabled', [
+    'deliveryRadiusKm',
+    'deliveryFee',
+  ]);
   return (
     <Section ruled icon="flash-outline" title={t('terms.title')}>
       <ListingText

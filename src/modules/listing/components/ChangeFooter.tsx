@@ -1,11 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { Refusal } from '@domain/refusal';
 import { Button } from '@/components/Button/Button';
-import { RefusalCallout } from '@/components/Callout/Callout';
-import { Row } from '@/components/Layout/Layout';
+import { Callout, RefusalCallout } from '@/components/Callout/Callout';
+import { Column, Row } from '@/components/Layout/Layout';
 import { Text } from '@/components/Text/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormat } from '@/hooks/useFormat';
+import { themedStyles } from '@/theme/theme';
 import type { Change } from '../hooks/carCalendar';
 import { useChange } from '../hooks/useChange';
+
+type ClashProps = { refusal: Refusal; bookingId: string; onLeave(): void };
+
+function TripInTheWay({ refusal, bookingId, onLeave }: ClashProps) {
+  const navigation = useNavigation();
+  const text = useFormat().refusal(refusal);
+  useAnnouncement(text);
+  return (
+    <Callout
+      tone="stopped"
+      icon="alert-circle-outline"
+      text={text}
+      onPress={() => {
+        onLeave();
+        navigation.navigate('Trip', { bookingId });
+      }}
+    />
+  );
+}
 
 type Props = {
   /** What saving would keep from renters; null while there is nothing to save. */
@@ -18,22 +41,19 @@ type Props = {
 /** The foot of a sheet that blocks times, or changes times already blocked. */
 export function ChangeFooter({ summary, onSave, onRemove, onClose }: Props) {
   const { t } = useTranslation(['listing', 'common']);
-  const navigation = useNavigation();
+  const styles = useStyles();
   const { follow, busy, refusal } = useChange(onClose);
   const bookingId = refusal?.facts?.bookingId;
   return (
-    <>
-      <RefusalCallout refusal={refusal} />
-      {!!bookingId && (
-        <Button
-          kind="quiet"
-          small
-          label={t('block.openTrip')}
-          onPress={() => {
-            onClose();
-            navigation.navigate('Trip', { bookingId: String(bookingId) });
-          }}
+    <Column gap={10} style={styles.ruled}>
+      {refusal && bookingId ? (
+        <TripInTheWay
+          refusal={refusal}
+          bookingId={String(bookingId)}
+          onLeave={onClose}
         />
+      ) : (
+        <RefusalCallout refusal={refusal} />
       )}
       {!refusal && (
         <Text variant="row" aria-live="polite" centred>
@@ -57,6 +77,10 @@ export function ChangeFooter({ summary, onSave, onRemove, onClose }: Props) {
           onPress={() => follow(onSave())}
         />
       </Row>
-    </>
+    </Column>
   );
 }
+
+const useStyles = themedStyles(palette => ({
+  ruled: { paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.line },
+}));

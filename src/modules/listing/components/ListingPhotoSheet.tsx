@@ -13,6 +13,8 @@ import { uploads } from '@/store/uploads';
 import { radius } from '@/theme/metrics';
 import { ListingPicture, usePhotoState } from './ListingPhotoTile';
 
+const faultsOfTheFile = ['photoUnreadable', 'photoTooLarge', 'photoGone'];
+
 type Props = {
   photo: ListingPhoto;
   index: number;
@@ -45,7 +47,7 @@ export function ListingPhotoSheet({
         </Row>
       )}
       <RefusalCallout refusal={upload?.refusal} />
-      {upload?.refusal && (
+      {upload?.refusal && !faultsOfTheFile.includes(upload.refusal.code) && (
         <Button
           small
           label={t('common:retry')}

@@ -16,7 +16,7 @@ import { useChange } from '../hooks/useChange';
 import { useScheduleWords } from '../hooks/useScheduleWords';
 import { WeeklyUseSheet } from './WeeklyUseSheet';
 
-const usualGaps = [0, 15, 30, 60, 120, 240];
+const usualGaps = [0, 30, 60, 120, 240];
 
 /** The hours that a host keeps every week, and the gap between trips. */
 export function RoutineEditor({ calendar }: { calendar: CarCalendar }) {

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schedule } from '@domain/availability';
 import { planOfSpan } from '@domain/listing/blockPlan';
+import type { Span } from '@domain/time';
 import { dayOf, dayRange, type Day } from '@domain/zones';
 import { Button } from '@/components/Button/Button';
 import { Column } from '@/components/Layout/Layout';
@@ -21,6 +23,13 @@ type Props = {
   /** Makes blocking the page's loud action. */
   loud?: boolean;
 };
+
+const withoutBlock = (schedule: Schedule, { start, end }: Span) => ({
+  ...schedule,
+  blocked: schedule.blocked.filter(
+    each => each.start !== start || each.end !== end,
+  ),
+});
 
 /** A car's month, its trips and blocks from the chosen day on, and its routine. */
 export function ScheduleEditor({ calendar, firstDay = '', loud }: Props) {
@@ -77,6 +86,7 @@ export function ScheduleEditor({ calendar, firstDay = '', loud }: Props) {
           <BlockSheet
             {...sheet}
             title={t('block.change')}
+            schedule={withoutBlock(schedule, open)}
             initial={planOfSpan(open, zone)}
             onSave={plan => calendar.moveBlock(open.id, plan)}
             onRemove={() => calendar.removeBlock(open.id)}

@@ -69,7 +69,10 @@ export function useCurrencyChoice() {
     /** A change that waits for the host to agree to type the amounts again. */
     proposal: proposed && {
       currency: proposed,
-      dismiss: () => setProposed(null),
+      dismiss() {
+        setProposed(null);
+        setLocal(undefined);
+      },
       accept() {
         amountNames.forEach(name => setValue(name, ''));
         onChange(proposed);

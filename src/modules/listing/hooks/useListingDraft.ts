@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
-import { cloneDeep, isEqual, pickBy } from 'es-toolkit';
+import { cloneDeep } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
-import type { CheckedListing, ListingForm } from '@domain/listing/form';
+import {
+  changesIn,
+  type CheckedListing,
+  type ListingForm,
+} from '@domain/listing/form';
 import { listingFormSchema } from '@domain/schemas/listingForm';
 import { useDraft } from '@/hooks/useDraft';
 import { useJoiForm } from '@/hooks/useJoiForm';
@@ -36,10 +40,7 @@ export function useListingDraft(
       subscribe({
         formState: { values: true },
         callback({ values }) {
-          const changes = pickBy(
-            values,
-            (value, name) => !isEqual(value, start[name]),
-          );
+          const changes = changesIn(values, start);
           // The store freezes what it is given, and the form changes its own.
           return Object.keys(changes).length > 0
             ? keep({ id, changes: cloneDeep(changes) })
@@ -57,5 +58,5 @@ export function useListingDraft(
     setRestored(false);
   }
 
-  return { id, form, isChanged: unsaved !== null, isRestored, discard, forget };
+  return { id, form, unsaved, isRestored, discard, forget };
 }

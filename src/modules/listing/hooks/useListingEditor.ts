@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CheckedListing, ListingForm } from '@domain/listing/form';
 import type { Refusal } from '@domain/refusal';
@@ -18,9 +19,16 @@ export function useListingEditor(subject: EditorSubject, start: ListingForm) {
   const format = useFormat();
   const navigation = useNavigation();
   const car = useOwnCar(subject.vehicleId).data ?? null;
-  const { id, form, forget, ...draft } = useListingDraft(subject, start);
+  const { id, form, unsaved, forget, ...draft } = useListingDraft(
+    subject,
+    start,
+  );
   const finder = useFieldFinder();
-  const { run, preview, busy, refusal } = usePublish(id, car);
+  const { run, preview, busy, refusal, clear } = usePublish(id, car);
+
+  // A refusal sits above the keyboard, so it makes way once the host carries on.
+  const onEdit = useEffectEvent(clear);
+  useEffect(() => onEdit(), [unsaved]);
 
   async function save(listing: CheckedListing) {
     const outcome = await run(listing);
@@ -45,6 +53,7 @@ export function useListingEditor(subject: EditorSubject, start: ListingForm) {
 
   return {
     ...draft,
+    isChanged: unsaved !== null,
     car,
     form,
     finder,

@@ -40,11 +40,13 @@ export function usePublish(id: string, published: Vehicle | null) {
     );
   });
 
-  function preview({ terms }: CheckedListing) {
+  function preview({ terms, blocks }: CheckedListing) {
     const identity = { id, hostId, timezone: zoneAt(terms.lat, terms.lng) };
+    const car = publicCar(withRoutine(terms), identity, published, now);
+    const planned = blocks.map(plan => spanOfPlan(plan, car.timezone));
     navigation.navigate('Car', {
       vehicleId: id,
-      preview: publicCar(withRoutine(terms), identity, published, now),
+      preview: { ...car, blocked: [...car.blocked, ...planned] },
     });
   }
 

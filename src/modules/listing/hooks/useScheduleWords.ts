@@ -9,6 +9,8 @@ import { useFormat } from '@/hooks/useFormat';
 export const mondayFirst = [1, 2, 3, 4, 5, 6, 0];
 const FIRST_SUNDAY = 3 * DAY;
 
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
 export const isAllDay = ({ from, to }: Omit<WeeklyUse, 'weekdays'>) =>
   from === 0 && to === 0;
 
@@ -28,9 +30,12 @@ export function useScheduleWords() {
         return uniq([first, last]).map(date).join(' – ');
       }
       const lastDate = last === first ? '' : `${date(last)}, `;
-      return `${date(first)}, ${clock(hours.from)} – ${lastDate}${clock(
-        hours.to,
-      )}`;
+      return [
+        `${date(first)}, ${clock(hours.from)}`,
+        lastDate + clock(hours.to),
+      ]
+        .map(unbroken)
+        .join(' – ');
     },
     weekdays: ({ weekdays }: WeeklyUse) =>
       weekdays.length === 7
