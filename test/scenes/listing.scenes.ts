@@ -20,9 +20,9 @@ scene('a first listing', async ({ world, open, show }) => {
   await expect(shown(page, 'EUR · euros')).toBeVisible();
 
   await setPhone(page, { network: 'offline' });
-  await tap(page, 'Add photos');
+  await tap(page, /^Add photos/);
   await tap(page, 'Take a photo');
-  await tap(page, /^Photo 1: Waiting/);
+  await tap(page, /^Cover: Waiting/);
   await show(page, 'listing-photo');
   await tap(page, 'Close');
   await field(page, 'Daily price').fill('ten');

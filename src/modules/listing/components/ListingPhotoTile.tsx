@@ -47,7 +47,10 @@ export function ListingPhotoTile({ photo, index, onPress }: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const { state } = usePhotoState(photo);
-  const name = t('photos.numbered', { number: index + 1 });
+  const name =
+    index === 0
+      ? t('photos.cover')
+      : t('photos.numbered', { number: index + 1 });
   return (
     <Tappable
       aria-label={`${name}: ${t(`common:photos.${state}`)}`}

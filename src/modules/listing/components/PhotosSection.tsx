@@ -50,7 +50,7 @@ export function PhotosSection() {
           {count < most && (
             <View style={[styles.cell, count === 0 && styles.wide]}>
               <Tappable
-                aria-label={t('photos.add')}
+                aria-label={count > 0 ? t('photos.add') : undefined}
                 onPress={add}
                 style={[styles.add, !!error && count === 0 && styles.wrong]}
               >
