@@ -24,14 +24,16 @@ export function useLoadable<Data>(
   const dispatch = useAppDispatch();
   const online = useOnline();
   const key = keep && question ? JSON.stringify(question) : null;
+  const kind =
+    question && 'from' in question ? String(question.from) : 'answers';
   const stored = useAppSelector(state =>
-    key && fresh.data === undefined ? state.kept[key] : undefined,
+    key && fresh.data === undefined ? state.kept[kind]?.[key] : undefined,
   );
   useEffect(() => {
     if (key && fresh.data !== undefined) {
-      dispatch(kept.actions.read({ key, value: fresh.data }));
+      dispatch(kept.actions.read({ kind, key, value: fresh.data }));
     }
-  }, [dispatch, key, fresh.data]);
+  }, [dispatch, kind, key, fresh.data]);
 
   const isDenied = fresh.refusal?.code === 'notAllowed';
   const data =
