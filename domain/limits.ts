@@ -19,6 +19,8 @@ export const limits = {
   carsPerHost: 50,
   blocksPerCar: 200,
   openRequests: 3,
+  /** On each side, in the step that deletes an account. Later ones follow. */
+  tripsEndedAtOnce: 100,
   cards: 10,
   favourites: 200,
   blockedUsers: 200,

@@ -1,4 +1,5 @@
 import { settingsFrom, type SettingName } from '@server/core/settings';
+import { newAppleKey } from '../standIns/apple';
 import { audiences } from '../standIns/identity';
 import { HOST, pageUrl, type Ports } from './addresses';
 
@@ -7,7 +8,11 @@ export function serverSettings(ports: Ports) {
   const standIns = `${pageUrl(ports)}/stand-ins`;
   return settingsFrom({
     APP_STORE_URL: 'https://kerbkey.example/app-store',
+    APPLE_AUTH_URL: `${standIns}/apple`,
     APPLE_BUNDLE_ID: audiences.apple,
+    APPLE_KEY_ID: 'dev',
+    APPLE_PRIVATE_KEY: newAppleKey(),
+    APPLE_TEAM_ID: 'dev',
     GOOGLE_WEB_CLIENT_ID: audiences.google,
     HASH_KEY: 'dev',
     MAIL_FROM: 'Kerbkey <hello@kerbkey.example>',

@@ -26,18 +26,39 @@ function serve(fake: object) {
   });
 }
 
+/** Apple takes forms, and answers a revocation with an empty body. */
+const serveApple = (apple: StandIns['apple']) =>
+  Router()
+    .use(express.urlencoded({ extended: false }))
+    .post('/token', async (request, response) => {
+      const token = await apple.exchange(request.body.code);
+      response
+        .status(token ? 200 : 400)
+        .json(token ? { refresh_token: token } : { error: 'invalid_grant' });
+    })
+    .post('/revoke', async (request, response) => {
+      await apple.revoke(request.body.token);
+      response.end();
+    });
+
 type PushBody = {
   token: string;
   userId: string;
   payload: Parameters<StandIns['push']['send']>[1];
 };
 
-export const standInRoutes = ({ payments, vehicleAccess, push }: StandIns) =>
+export const standInRoutes = ({
+  payments,
+  vehicleAccess,
+  push,
+  apple,
+}: StandIns) =>
   Router()
     .use(cors(), express.json())
     .post('/payments/tokens', (request, response) => {
       response.json({ token: tokenise(request.body) });
     })
+    .use('/apple', serveApple(apple))
     .use('/payments', serve(payments))
     .use('/vehicle-access', serve(vehicleAccess))
     .use(

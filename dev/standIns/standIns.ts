@@ -1,5 +1,6 @@
 import { GatewayDown } from '@server/gateways/http';
 import type { Mail } from '@server/gateways/mail';
+import { fakeApple } from './apple';
 import { fakePayments } from './payments';
 import { fakePush } from './push';
 import { freshState } from './state';
@@ -21,6 +22,7 @@ export function createStandIns(now: () => number) {
     vehicleAccess: fakeVehicleAccess(state, now),
     push: fakePush(state),
     mail,
+    apple: fakeApple(state),
   };
 }
 

@@ -44,6 +44,7 @@ export const freshState = () => ({
   commands: [] as Command[],
   /** The user of each registered installation. */
   installations: {} as Record<string, string>,
+  appleTokens: {} as Record<string, 'live' | 'revoked'>,
   pushes: [] as (PushPayload & { userId: string })[],
   mailbox: [] as { to: string; subject: string; text: string; at: number }[],
 });

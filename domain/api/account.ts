@@ -6,6 +6,8 @@ export type PlatformProof = {
   provider: IdentityProvider;
   idToken: string;
   nonce: string | null;
+  /** Apple only. */
+  authorizationCode?: string;
   name: string;
 };
 

@@ -2,6 +2,7 @@ import type { AccountCalls, AccountRefusal } from './account';
 import type { BookingCalls, BookingRefusal } from './booking';
 import type { ClaimsCalls, ClaimsRefusal } from './claims';
 import type { CoreCalls, CoreRefusal } from './core';
+import type { ErasureCalls, ErasureRefusal } from './erasure';
 import type { HostingCalls, HostingRefusal } from './hosting';
 import type { ListingCalls, ListingRefusal } from './listing';
 import type { MessagesCalls, MessagesRefusal } from './messages';
@@ -13,6 +14,7 @@ type Calls = AccountCalls &
   BookingCalls &
   ClaimsCalls &
   CoreCalls &
+  ErasureCalls &
   HostingCalls &
   ListingCalls &
   MessagesCalls &
@@ -24,6 +26,7 @@ export type RefusalCode =
   | BookingRefusal
   | ClaimsRefusal
   | CoreRefusal
+  | ErasureRefusal
   | HostingRefusal
   | ListingRefusal
   | MessagesRefusal

@@ -3,7 +3,9 @@ import type { Collection, Records } from '../records';
 type Operator = '==' | 'in' | 'array-contains' | '<' | '<=' | '>' | '>=';
 
 type TopField<C extends Collection> = keyof Records[C] & string;
-type Field<C extends Collection> = TopField<C> | `${TopField<C>}.${string}`;
+export type Field<C extends Collection> =
+  | TopField<C>
+  | `${TopField<C>}.${string}`;
 
 /**
  * A Firestore query as data, run by the app and the server alike. All of them

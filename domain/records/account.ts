@@ -22,8 +22,17 @@ type SignInLink = {
   createdAt: number;
 };
 
+/** What revokes a user's sign-in with Apple: a fresh code, and then its token. */
+type AppleGrant = {
+  id: string;
+  userId: string;
+  code: string | null;
+  refreshToken: string | null;
+};
+
 /** Collections that only sign-in and account deletion use. */
 export type AccountRecords = {
+  appleGrants: AppleGrant;
   signInCodes: SignInCode;
   signInLinks: SignInLink;
 };

@@ -8,6 +8,7 @@ import type {
 } from './cars';
 import type { ClaimRecords } from './claims';
 import type { EarningRecords } from './earnings';
+import type { ErasureRecords } from './erasure';
 import type { Job, RateCount, StoredAnswer } from './machinery';
 import type { MessageRecords } from './messages';
 import type { LedgerEntry, PaymentAttempt } from './payments';
@@ -22,6 +23,7 @@ import type { Booking, CarCommand, Inspection, Pickup } from './trips';
 export type Records = AccountRecords &
   ClaimRecords &
   EarningRecords &
+  ErasureRecords &
   MessageRecords &
   SearchRecords &
   SupportRecords & {

@@ -3,6 +3,9 @@ export type JobKind =
   | 'checkPayoutAccount'
   | 'claimTimer'
   | 'collectClaim'
+  | 'deleteLogin'
+  | 'eraseAccount'
+  | 'followLeaversClaim'
   | 'forgetCard'
   | 'forgetCode'
   | 'gatherPayout'
@@ -13,6 +16,7 @@ export type JobKind =
   | 'retryPayout'
   | 'reviewTimer'
   | 'sendPayout'
+  | 'syncAppleGrant'
   | 'syncInstallation'
   | 'watchUnlock';
 

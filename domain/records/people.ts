@@ -15,6 +15,8 @@ export type Licence = {
   reviewedAt: number | null;
   /** While it is pending: when its owner's next trip starts. */
   neededAt: number;
+  /** A keyed hash of the last verified one, so that an edit sheds no bar. */
+  replaces?: string;
 };
 
 /** The processor's reference to a card. The number never reaches us. */

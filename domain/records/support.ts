@@ -42,7 +42,7 @@ export type LogSubject = {
   id: string;
 };
 
-/** Never changed or deleted, so it names people by their ids alone. */
+/** Outlives the accounts that it concerns, so it names people by their ids. */
 export type LogEntry = {
   id: string;
   at: number;

@@ -5,6 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import { openDatabase } from './core/database';
 import type { Server } from './core/server';
 import type { ReadSetting } from './core/settings';
+import { appleClient } from './gateways/apple';
 import { smtpMail } from './gateways/mail';
 import { paymentsClient } from './gateways/payments';
 import { pushClient } from './gateways/push';
@@ -25,5 +26,6 @@ export const connectServer = (
   vehicleAccess: vehicleAccessClient(setting),
   push: pushClient(setting),
   mail: smtpMail(setting),
+  apple: appleClient(setting),
   identityKeys,
 });

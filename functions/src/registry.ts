@@ -1,5 +1,6 @@
 import type { Collection } from '@domain/records';
 import { accountActions } from './account/actions';
+import { syncAppleGrant } from './account/appleGrants';
 import { forgetCode } from './account/codes';
 import { claimsActions } from './claims/actions';
 import { runClaimTimer } from './claims/applyClaimMove';
@@ -7,6 +8,8 @@ import { collectClaim } from './claims/collect';
 import type { Actions } from './core/action';
 import type { JobHandlers } from './core/jobs';
 import type { Run } from './core/run';
+import { erasureActions } from './erasure/actions';
+import { deleteLogin, eraseAccount, followLeaversClaim } from './erasure/jobs';
 import { handoverActions } from './handover/actions';
 import { hostingActions } from './hosting/actions';
 import { gatherPayout } from './hosting/gather';
@@ -36,6 +39,7 @@ export const actions: Actions = {
   ...bookActions,
   ...cardActions,
   ...claimsActions,
+  ...erasureActions,
   ...extendActions,
   ...handoverActions,
   ...hostingActions,
@@ -53,6 +57,9 @@ export const jobHandlers: JobHandlers = {
   checkPayoutAccount,
   claimTimer: runClaimTimer,
   collectClaim,
+  deleteLogin,
+  eraseAccount,
+  followLeaversClaim,
   forgetCard,
   forgetCode,
   gatherPayout,
@@ -63,6 +70,7 @@ export const jobHandlers: JobHandlers = {
   retryPayout,
   reviewTimer: runReviewTimer,
   sendPayout,
+  syncAppleGrant,
   syncInstallation,
   watchUnlock,
 };

@@ -1,6 +1,7 @@
 import { accountScreens } from '@/modules/account/navigation';
 import { bookingScreens } from '@/modules/booking/navigation';
 import { claimsScreens } from '@/modules/claims/navigation';
+import { erasureScreens } from '@/modules/erasure/navigation';
 import { handoverScreens } from '@/modules/handover/navigation';
 import { hostingScreens } from '@/modules/hosting/navigation';
 import { listingScreens } from '@/modules/listing/navigation';
@@ -20,6 +21,7 @@ const screens: Screens = {
   ...accountScreens,
   ...bookingScreens,
   ...claimsScreens,
+  ...erasureScreens,
   ...handoverScreens,
   ...hostingScreens,
   ...listingScreens,

@@ -13,6 +13,7 @@ import {
 import { OpeningScreen } from '@/modules/account/screens/OpeningScreen';
 import { OutdatedScreen } from '@/modules/account/screens/OutdatedScreen';
 import { WelcomeScreen } from '@/modules/account/screens/WelcomeScreen';
+import { erasureScreens } from '@/modules/erasure/navigation';
 import { useBackend } from '@/providers/outside';
 import { UploadWorker } from '@/providers/UploadWorker';
 import { endSession } from '@/services/session.service';
@@ -21,12 +22,15 @@ import { useHeldLinks } from './heldLink';
 import { MemberNavigator } from './MemberNavigator';
 import { StackNavigator } from './StackNavigator';
 
+// Someone who will not accept the terms has an account to delete all the same.
+const joiningScreens = { ...detailsStepScreens, ...erasureScreens };
+
 function SignedIn() {
   const me = useMe();
   const [asksForLicence] = useDraft(licenceStep);
   useLocaleInStep();
   if (me.termsAcceptedAt === null) {
-    return <StackNavigator screens={detailsStepScreens} />;
+    return <StackNavigator screens={joiningScreens} />;
   }
   return asksForLicence && !me.licence ? (
     <StackNavigator screens={licenceStepScreens}>

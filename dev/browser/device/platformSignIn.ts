@@ -23,7 +23,12 @@ export const platformSignIn: Device['platformSignIn'] = {
       email,
       nonce,
     });
-    return { idToken, nonce, name };
+    return {
+      idToken,
+      nonce,
+      name,
+      ...(isApple && { authorizationCode: crypto.randomUUID() }),
+    };
   },
   forget: async () => {},
 };

@@ -20,6 +20,7 @@ const proofField = Joi.object({
   provider: Joi.valid(...identityProviders),
   idToken: Joi.string().max(8000),
   nonce: lineField.allow(null),
+  authorizationCode: Joi.string().max(1000).optional(),
   // Only a suggestion for the first form, so an odd one stops nobody.
   name: nameField.failover(''),
 });

@@ -70,7 +70,7 @@ export type Identity = Awaited<ReturnType<typeof verifyIdentity>>;
 
 /** Who Apple or Google says this is. Any fault in the token is refused. */
 export async function verifyIdentity(server: Server, proof: PlatformProof) {
-  const { provider, nonce, name } = proof;
+  const { provider, nonce, name, authorizationCode } = proof;
   const { hasNonce, vouchesFor } = providers[provider];
   const claims = await verifiedClaims(server, proof);
   const nonceMatches =
@@ -84,6 +84,7 @@ export async function verifyIdentity(server: Server, proof: PlatformProof) {
     linkId: keyedHash(server, provider, claims.sub),
     provider,
     name,
+    authorizationCode,
     email,
     emailIsProven:
       email !== null &&

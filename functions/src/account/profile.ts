@@ -5,6 +5,7 @@ import { hasPassed, licenceIsInUse } from '@domain/licenceStanding';
 import { anyTripOfRenter, photosUploadedFor } from '@domain/queries/account';
 import { refuseIf, type UserCall } from '../core/action';
 import type { Work } from '../core/run';
+import { honourBar, licenceHash } from '../erasure/barredLicences';
 import { ownPhotos } from '../photos/ownership';
 import { deletePhoto } from '../photos/photoStore';
 import { nextStartOf } from '../support/followBooking';
@@ -54,11 +55,9 @@ export const setAvatar = (
     work.update('profiles', id, { avatarUrl: photoUrl });
   });
 
-export const submitLicence = (
-  { once, user: { id } }: UserCall,
-  details: LicenceDetails,
-) =>
-  once(async work => {
+export const submitLicence = (call: UserCall, details: LicenceDetails) =>
+  call.once(async work => {
+    const { id } = call.user;
     refuseIf(hasPassed(details.expiry, work.now) && 'licenceExpired');
     const { licence } = await work.need('users', id);
     const isUnchanged = isEqual(licence, { ...licence, ...details });
@@ -71,9 +70,14 @@ export const submitLicence = (
       from: licence?.photoUrl,
       to: details.photoUrl,
     });
+    const replaces =
+      licence?.status === 'verified'
+        ? licenceHash(call, licence)
+        : licence?.replaces;
     work.update('users', id, {
       licence: {
         ...details,
+        ...(replaces && { replaces }),
         status: 'pending',
         rejectionReason: null,
         submittedAt: work.now,
@@ -81,4 +85,5 @@ export const submitLicence = (
         neededAt: await nextStartOf(work, id),
       },
     });
+    await honourBar(work, licenceHash(call, details), id);
   });

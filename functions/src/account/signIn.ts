@@ -3,6 +3,7 @@ import type { InputOf } from '@domain/api';
 import { userWithEmail } from '@domain/queries/account';
 import { refuseIf, type OpenCall } from '../core/action';
 import type { Work } from '../core/run';
+import { keepAppleGrant } from './appleGrants';
 import { spendCode } from './codes';
 import { createUser } from './createUser';
 import { verifyIdentity, type Identity } from './identity';
@@ -21,6 +22,7 @@ async function accountFor(work: Work, email: string | null, locale: string) {
 async function link(work: Work, userId: string, identity: Identity) {
   const { linkId: id, provider, name } = identity;
   work.set('signInLinks', { id, userId, provider, createdAt: work.now });
+  await keepAppleGrant(work, userId, identity);
   // Apple gives the name at the first sign-in only.
   if (!(await work.need('users', userId)).displayName) {
     work.update('users', userId, { displayName: name });
@@ -52,6 +54,7 @@ export async function signInWithPlatform(
   const found = await call.transact(async work => {
     const linked = await work.get('signInLinks', linkId);
     if (linked && (await work.get('users', linked.userId))) {
+      await keepAppleGrant(work, linked.userId, identity);
       return linked.userId;
     }
     if (email && !emailIsProven) {

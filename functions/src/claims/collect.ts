@@ -39,7 +39,10 @@ async function nextHold(work: Work, claimId: string) {
   if (state === 'captured') {
     return notePaid(work, claim);
   }
-  const cards = (await work.get('users', claim.renterId))?.cards ?? [];
+  const renter =
+    (await work.get('users', claim.renterId)) ??
+    (await work.get('leavers', claim.renterId));
+  const cards = renter?.cards ?? [];
   const card = claim.cardId
     ? cards.find(each => each.id === claim.cardId)
     : cards[0];

@@ -32,6 +32,9 @@ export async function storeClaim(work: Work, claim: Claim): Promise<Booking> {
       unpaidClaimIds: listedIf(isUnpaid(claim), renter.unpaidClaimIds, id),
     });
   }
+  if (await work.get('leavers', renterId)) {
+    work.owe('followLeaversClaim', id);
+  }
 
   const booking = await work.need('bookings', claim.bookingId);
   return {

@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { JWTVerifyGetKey } from 'jose';
 import type { IdentityProvider } from '@domain/records/account';
+import type { AppleAuth } from '../gateways/apple';
 import type { Mail } from '../gateways/mail';
 import type { Payments } from '../gateways/payments';
 import type { PushGateway } from '../gateways/push';
@@ -21,6 +22,7 @@ export type Server = {
   vehicleAccess: VehicleAccess;
   push: PushGateway;
   mail: Mail;
+  apple: AppleAuth;
   /** Finds the public key that signed an ID token. */
   identityKeys: Record<IdentityProvider, JWTVerifyGetKey>;
 };

@@ -1,6 +1,7 @@
 import { Refused } from '@domain/refusal';
 
 export const secretNames = [
+  'APPLE_PRIVATE_KEY',
   'HASH_KEY',
   'PAYMENTS_KEY',
   'PUSH_KEY',
@@ -11,7 +12,10 @@ export const secretNames = [
 export type SettingName =
   | (typeof secretNames)[number]
   | 'APP_STORE_URL'
+  | 'APPLE_AUTH_URL'
   | 'APPLE_BUNDLE_ID'
+  | 'APPLE_KEY_ID'
+  | 'APPLE_TEAM_ID'
   | 'GOOGLE_WEB_CLIENT_ID'
   | 'MAIL_FROM'
   | 'MINIMUM_APP_VERSION'

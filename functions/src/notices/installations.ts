@@ -1,7 +1,13 @@
+import { isEqual } from 'es-toolkit';
 import type { Job } from '@domain/records/machinery';
 import { idField } from '@domain/schemas/fields';
 import type { Actions } from '../core/action';
-import type { Run } from '../core/run';
+import type { Run, Work } from '../core/run';
+
+export function forgetInstallation(work: Work, token: string) {
+  work.update('installations', token, { signedIn: false });
+  work.owe('syncInstallation', token);
+}
 
 export const installationActions: Actions<
   'installation.register' | 'installation.forget'
@@ -26,8 +32,7 @@ export const installationActions: Actions<
     run: ({ transact, user }, { token }) =>
       transact(async work => {
         if ((await work.get('installations', token))?.userId === user.id) {
-          work.update('installations', token, { signedIn: false });
-          work.owe('syncInstallation', token);
+          forgetInstallation(work, token);
         }
       }),
   },
@@ -40,5 +45,10 @@ export async function syncInstallation({ db, push }: Run, { subjectId }: Job) {
     await push.registerDevice(found.id, found.userId);
   } else if (found) {
     await push.forgetDevice(found.id, found.userId);
+    await db.transact(async tx => {
+      if (isEqual(await tx.get('installations', found.id), found)) {
+        tx.delete('installations', found.id);
+      }
+    });
   }
 }

@@ -3,12 +3,23 @@ import { paths } from '@domain/paths';
 import { carsOfHost } from '@domain/queries/core';
 import { idField } from '@domain/schemas/fields';
 import { refuseIf } from '../core/action';
+import type { Work } from '../core/run';
 import { tell } from '../notices/tell';
 import { setReviewVisibility } from '../reviews/visibility';
 import { factsOf } from '../trips/record';
 import { deskAction } from './deskAction';
 import { findCar, findReview, findUser } from './matters';
 import { saveModeratedCar } from './saveModeratedCar';
+
+export async function setSuspended(
+  work: Work,
+  userId: string,
+  suspended: boolean,
+) {
+  work.update('users', userId, { suspended });
+  const cars = await work.list(carsOfHost(userId));
+  await Promise.all(cars.map(car => saveModeratedCar(work, car)));
+}
 
 export const userAction = (name: 'suspendUser' | 'reinstateUser') =>
   deskAction(name, {
@@ -17,9 +28,7 @@ export const userAction = (name: 'suspendUser' | 'reinstateUser') =>
     async act(work, user, { reason: note }) {
       const suspended = name === 'suspendUser';
       refuseIf(user.suspended === suspended && 'alreadyDone');
-      work.update('users', user.id, { suspended });
-      const cars = await work.list(carsOfHost(user.id));
-      await Promise.all(cars.map(car => saveModeratedCar(work, car)));
+      await setSuspended(work, user.id, suspended);
       const notice = suspended ? 'accountSuspended' : 'accountReinstated';
       await tell(work, user.id, notice, { note }, paths.help);
     },

@@ -2,6 +2,7 @@ export { account } from './account';
 export { booking } from './booking';
 export { claims } from './claims';
 export { common } from './common';
+export { erasure } from './erasure';
 export { handover } from './handover';
 export { hosting } from './hosting';
 export { listing } from './listing';

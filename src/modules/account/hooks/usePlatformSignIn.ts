@@ -27,8 +27,14 @@ export function usePlatformSignIn() {
       return;
     }
     name.current = credential.name ?? name.current;
-    const { idToken, nonce = null } = credential;
-    const proof = { provider, idToken, nonce, name: name.current };
+    const { idToken, nonce = null, authorizationCode } = credential;
+    const proof = {
+      provider,
+      idToken,
+      nonce,
+      name: name.current,
+      ...(authorizationCode && { authorizationCode }),
+    };
     const answer = await dispatch(
       perform('signIn.withPlatform', { proof, locale }),
     );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Joi from 'joi';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,8 @@ import { licenceStep } from '../licenceStep';
 type Typed = PersonalDetails & { acceptsTerms: boolean };
 
 export function DetailsStepScreen() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'erasure']);
+  const navigation = useNavigation();
   const { displayName, email } = useMe();
   const signOut = useSignOut();
   const [, askForLicence] = useDraft(licenceStep);
@@ -92,6 +94,12 @@ export function DetailsStepScreen() {
         <LegalRow page="terms" />
         <LegalRow page="privacy" />
       </RuledCard>
+      <Button
+        kind="quiet"
+        small
+        label={t('erasure:title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </PlainPage>
   );
 }
