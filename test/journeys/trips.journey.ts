@@ -65,7 +65,6 @@ test('extend: the price and the latest time come before the tap', async ({
   await expect(shown(page, 'You can keep the car until')).toBeVisible();
   await expect(page.getByLabel('To pay now: $11')).toBeVisible();
   await tap(page, 'Increase Hours');
-  await tap(page, 'Increase Hours');
   await expect(
     page.getByRole('button', { name: 'Increase Hours' }),
   ).toBeDisabled();
@@ -110,4 +109,26 @@ test('host cancels: the renter is refunded and shown free cars nearby', async ({
   await expect(shown(page, 'The clutch has gone.')).toBeVisible();
   await expect(shown(page, '$55 was refunded to your card.')).toBeVisible();
   await expect(shown(page, 'Toyota Tacoma')).toBeVisible();
+});
+
+test('long history: scrolling Trips reaches beyond the first page', async ({
+  world,
+  open,
+}) => {
+  const { renter, car } = await world.trip('confirmed');
+  for (let day = 1; day <= 10; day++) {
+    await world.book(renter, car, { inHours: 24 * day });
+  }
+  await world.trip('confirmed', {
+    renter,
+    inHours: 24 * 20,
+    car: { model: 'Ranger' },
+  });
+  const page = await open(renter, 'trips');
+  await expect(shown(page, 'Upcoming (9+)')).toBeVisible();
+  await page.mouse.move(150, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await shown(page, 'Ford Ranger').isVisible()).toBe(true);
+  }).toPass();
 });

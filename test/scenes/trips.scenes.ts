@@ -85,3 +85,21 @@ scene('a host’s trips', async ({ world, open, show }) => {
   await tap(page, 'Cancel trip');
   await show(page, 'trips-host-cancel');
 });
+
+scene(
+  'a trip that could not start, in French',
+  async ({ world, open, show }) => {
+    const renter = await world.person({ licence: { status: 'pending' } });
+    const { booking } = await world.trip('confirmed', {
+      renter,
+      car: grandCar,
+    });
+    await world.passTo(booking.start + HOUR);
+    const page = await open(renter, paths.trip(booking.id), {
+      locale: 'fr-FR',
+    });
+    await expect(shown(page, 'Annuler sans frais')).toBeVisible();
+    await expect(shown(page, 'Secteur approximatif')).toBeVisible();
+    await show(page, 'trips-blocked-french', { tall: 1300 });
+  },
+);

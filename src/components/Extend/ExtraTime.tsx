@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { DAY } from '@domain/time';
+import { DAY, HOUR } from '@domain/time';
 import { useFormat } from '@/hooks/useFormat';
 import { RuledCard } from '../Card/Card';
 import { Stepper } from '../Stepper/Stepper';
-import { EXTENSION_STEP } from './useExtension';
 
 type Props = {
   extra: number;
@@ -25,7 +24,7 @@ export function ExtraTime({ extra, least, most, onChange }: Props) {
         value={rest}
         least={days > 0 ? 0 : least}
         most={Math.min(DAY, most - days * DAY)}
-        step={EXTENSION_STEP}
+        step={HOUR}
         show={length =>
           length
             ? format.duration(length)

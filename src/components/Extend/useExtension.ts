@@ -16,8 +16,6 @@ import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
 
-export const EXTENSION_STEP = HOUR / 2;
-
 /** The extra time being chosen, what it costs, and paying for it. */
 export function useExtension(booking: Booking) {
   const { t } = useTranslation('trips');
@@ -31,7 +29,7 @@ export function useExtension(booking: Booking) {
   function offerFor(schedule: Vehicle) {
     const { after, latest } = extensionRange(booking, schedule, now);
     const most = Math.max(0, latest - after);
-    const least = Math.min(EXTENSION_STEP, most);
+    const least = Math.min(HOUR, most);
     const extra = clamp(wanted, least, most);
     const end = after + extra;
     return {

@@ -1,18 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { partyOf } from '@domain/booking/moves';
 import { eventsOfOwnTrip, eventsOfTrip } from '@domain/queries/trips';
 import type { Booking } from '@domain/records/trips';
 import { useMe } from '@/hooks/useMe';
 import { usePagedList } from '@/hooks/useRecords';
-import { Button } from '../Button/Button';
 import { Column } from '../Layout/Layout';
 import { Loaded } from '../Loaded/Loaded';
+import { ShowMore } from '../Loaded/ShowMore';
 import { RecordLine } from './RecordLine';
 
 /** All that happened on a trip, oldest first. Both sides and support read it alike. */
 export function TripRecordList({ booking }: { booking: Booking }) {
-  const { t } = useTranslation();
   const me = useMe();
   const record = usePagedList(
     limit =>
@@ -24,7 +22,7 @@ export function TripRecordList({ booking }: { booking: Booking }) {
   return (
     <Loaded source={record}>
       {events => (
-        <Column gap={0}>
+        <Column>
           <View role="list">
             {events.map((event, index) => (
               <RecordLine
@@ -35,15 +33,7 @@ export function TripRecordList({ booking }: { booking: Booking }) {
               />
             ))}
           </View>
-          {(record.hasMore || record.loadingMore) && (
-            <Button
-              kind="quiet"
-              small
-              label={t('showMore')}
-              busy={record.loadingMore}
-              onPress={record.loadMore}
-            />
-          )}
+          <ShowMore list={record} />
         </Column>
       )}
     </Loaded>

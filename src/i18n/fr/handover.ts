@@ -53,9 +53,9 @@ export const handover = {
     keyReturned: 'La voiture est verrouillée et la clé est dans la boîte',
     lockFailed:
       'Réessayez, ou envoyez quand même : l’hôte saura que la voiture est peut-être ouverte.',
-    late: 'L’envoi débite {{amount}} pour {{hours}} h de retard',
+    late: 'L’envoi débite {{amount}} pour {{hours}} h de retard',
     lateHeld:
-      '{{amount}} pour {{hours}} h de retard : en attente de l’assistance',
+      '{{amount}} pour {{hours}} h de retard : en attente de l’assistance',
   },
   photos: {
     addExtra: 'Ajouter un détail ou l’intérieur',
@@ -97,11 +97,11 @@ export const handover = {
   clock: {
     inTime: {
       label: 'Temps restant',
-      due: 'Retour d’ici {{time}}',
+      due: 'Retour d’ici le {{time}}',
     },
     overdue: {
       label: 'En retard de',
-      due: 'Retour prévu {{time}}',
+      due: 'Retour prévu le {{time}}',
     },
     charge: 'Frais de retard : {{amount}}',
   },

@@ -1,7 +1,7 @@
 export const nextSteps = {
   awaitAnswer: {
     title: 'En attente de l’hôte',
-    text: 'Réponse attendue d’ici {{time}}. La somme de {{amount}} est réservée sur votre carte, et débitée seulement si l’hôte accepte.',
+    text: 'Réponse attendue d’ici le {{time}}. La somme de {{amount}} est réservée sur votre carte, et débitée seulement si l’hôte accepte.',
   },
   mendLicence: {
     title: 'Votre permis bloque le départ',
@@ -17,27 +17,27 @@ export const nextSteps = {
   },
   awaitCar: {
     title: 'La voiture n’est pas encore revenue',
-    text: 'Vous pourrez la prendre à la fin du trajet précédent. Si c’est après {{time}}, vous pourrez annuler sans frais.',
+    text: 'Vous pourrez la prendre à la fin du trajet précédent. Si c’est après le {{time}}, vous pourrez annuler sans frais.',
   },
   awaitCheckIn: {
     title: 'Tout est prêt',
-    text: 'L’état des lieux ouvre {{time}}, ici même.',
+    text: 'L’état des lieux ouvre le {{time}}, ici même.',
   },
   checkIn: {
     title: 'Vous pouvez prendre la voiture',
-    text: 'Sur place, prenez quatre photos et elle est à vous. Possible jusqu’à {{time}}.',
+    text: 'Sur place, prenez quatre photos et elle est à vous. Possible jusqu’au {{time}}.',
   },
   retryCheckIn: {
     title: 'La voiture ne s’est pas ouverte',
-    text: 'Vos photos sont conservées. Réessayez ou écrivez à l’hôte. Possible jusqu’à {{time}}.',
+    text: 'Vos photos sont conservées. Réessayez ou écrivez à l’hôte. Possible jusqu’au {{time}}.',
   },
   drive: {
     title: 'Votre trajet est en cours',
-    text: 'Rendez la voiture d’ici {{time}}. Ensuite, chaque heure entamée coûte {{amount}}.',
+    text: 'Rendez la voiture d’ici le {{time}}. Ensuite, chaque heure entamée coûte {{amount}}.',
   },
   returnNow: {
     title: 'Vous êtes en retard : déjà {{amount}}',
-    text: 'Les frais augmentent de nouveau {{time}}. Rendez la voiture, ou prolongez si elle est libre.',
+    text: 'Les frais augmentent de nouveau le {{time}}. Rendez la voiture, ou prolongez si elle est libre.',
   },
   returnUncharged: {
     title: 'Vous êtes en retard',
@@ -49,7 +49,7 @@ export const nextSteps = {
   },
   awaitHostReview: {
     title: 'La voiture est rendue',
-    text: 'L’hôte peut la vérifier jusqu’à {{time}}. Aucun dommage ni carburant n’est facturé sans votre accord ou celui de l’assistance.',
+    text: 'L’hôte peut la vérifier jusqu’au {{time}}. Aucun dommage ni carburant n’est facturé sans votre accord ou celui de l’assistance.',
   },
   paid: {
     title: 'Ce trajet est terminé',
@@ -73,23 +73,23 @@ export const nextSteps = {
   },
   answer: {
     title: 'Une demande vous attend',
-    text: 'Répondez d’ici {{time}}. Vous gagneriez {{amount}}.',
+    text: 'Répondez d’ici le {{time}}. Vous gagneriez {{amount}}.',
   },
   prepareCar: {
     title: 'Préparez la voiture',
-    text: 'Le locataire peut la prendre dès {{time}}. Vous gagnez {{amount}}.',
+    text: 'Le locataire peut la prendre dès le {{time}}. Vous gagnez {{amount}}.',
   },
   deliverCar: {
     title: 'Livrez la voiture',
-    text: 'Le locataire peut la prendre à son adresse dès {{time}}. Vous gagnez {{amount}}.',
+    text: 'Le locataire peut la prendre à son adresse dès le {{time}}. Vous gagnez {{amount}}.',
   },
   chaseCar: {
     title: 'La voiture est encore en trajet',
-    text: 'Si elle n’est pas revenue d’ici {{time}}, ce locataire peut annuler sans frais.',
+    text: 'Si elle n’est pas revenue d’ici le {{time}}, ce locataire peut annuler sans frais.',
   },
   awaitRenter: {
     title: 'En attente du locataire',
-    text: 'Il peut prendre la voiture jusqu’à {{time}}. Votre présence n’est pas nécessaire.',
+    text: 'Il peut prendre la voiture jusqu’au {{time}}. Votre présence n’est pas nécessaire.',
   },
   helpRenterIn: {
     title: 'Le locataire ne peut pas entrer',
@@ -97,11 +97,11 @@ export const nextSteps = {
   },
   awaitReturn: {
     title: 'Le trajet est en cours',
-    text: 'Retour prévu {{time}}. Ensuite, chaque heure entamée vous rapporte {{amount}}.',
+    text: 'Retour prévu le {{time}}. Ensuite, chaque heure entamée vous rapporte {{amount}}.',
   },
   renterLate: {
     title: 'Le locataire est en retard : déjà {{amount}}',
-    text: 'Ces frais vous reviennent, et augmentent de nouveau {{time}}.',
+    text: 'Ces frais vous reviennent, et augmentent de nouveau le {{time}}.',
   },
   lateWaived: {
     title: 'Le locataire est en retard',
@@ -109,7 +109,7 @@ export const nextSteps = {
   },
   reviewReturn: {
     title: 'Vérifiez la voiture rendue',
-    text: 'Comparez les photos, puis acceptez ou déposez une réclamation d’ici {{time}}.',
+    text: 'Comparez les photos, puis acceptez ou déposez une réclamation d’ici le {{time}}.',
   },
   earned: {
     title: 'Ce trajet est terminé',
@@ -125,7 +125,7 @@ export const nextSteps = {
   },
   checkInMissed: {
     title: 'Le départ n’est plus possible',
-    text: 'Le trajet a pris fin {{time}} sans état des lieux. Son issue s’affichera bientôt ici.',
+    text: 'Le trajet a pris fin le {{time}} sans état des lieux. Son issue s’affichera bientôt ici.',
   },
   claimOpen: {
     title: 'Une réclamation est en cours',

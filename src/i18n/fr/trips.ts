@@ -14,7 +14,7 @@ export const trips = {
   },
   readings: '{{odometer}} au compteur, niveau à {{level}} %',
   freeExit:
-    'Ce trajet n’a pas pu commencer comme prévu. Jusqu’à {{time}}, vous pouvez annuler et récupérer la totalité, soit {{amount}}.',
+    'Ce trajet n’a pas pu commencer comme prévu. Jusqu’au {{time}}, vous pouvez annuler et récupérer la totalité, soit {{amount}}.',
   obstacles: {
     licenceMissing: 'Nous n’avons pas votre permis.',
     licenceRejected: 'Il n’a pas été accepté.',
@@ -153,9 +153,9 @@ export const trips = {
     terms: {
       request:
         'Retirez votre demande avant la réponse de l’hôte : la totalité, soit {{amount}}, est libérée.',
-      full: 'Annulez avant {{time}} et récupérez la totalité, soit {{amount}}. Ensuite, et jusqu’au départ, la moitié.',
-      half: 'Annulez avant {{time}} et récupérez la moitié, soit {{amount}}.',
-      none: 'L’heure du départ est passée : ce trajet ne peut plus être annulé. Sans état des lieux d’ici {{time}}, il sera clos sans remboursement. En cas de problème, contactez l’assistance.',
+      full: 'Annulez avant le {{time}} et récupérez la totalité, soit {{amount}}. Ensuite, et jusqu’au départ, la moitié.',
+      half: 'Annulez avant le {{time}} et récupérez la moitié, soit {{amount}}.',
+      none: 'L’heure du départ est passée : ce trajet ne peut plus être annulé. Sans état des lieux d’ici le {{time}}, il sera clos sans remboursement. En cas de problème, contactez l’assistance.',
     },
     withdraw: {
       button: 'Retirer la demande',
@@ -196,7 +196,7 @@ export const trips = {
     button: 'Prolonger',
     title: 'Prolonger le trajet',
     newEnd: 'Nouveau retour',
-    latest: 'Vous pouvez garder la voiture jusqu’à {{time}}.',
+    latest: 'Vous pouvez garder la voiture jusqu’au {{time}}.',
     hours: 'Heures',
     days: 'Jours',
     extra: 'Temps ajouté',
@@ -208,7 +208,7 @@ export const trips = {
       'Les frais de retard de {{amount}} restent dus au retour. Prolonger les empêche d’augmenter.',
     noRoom: 'Ce trajet ne peut pas être prolongé',
     noRoomHint:
-      'La voiture est prise ensuite, ou le trajet atteint 30 jours. Le retour reste fixé à {{time}}.',
+      'La voiture est prise ensuite, ou le trajet atteint 30 jours. Le retour reste fixé au {{time}}.',
     done: 'Trajet prolongé',
   },
   record: {
