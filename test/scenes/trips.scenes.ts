@@ -44,7 +44,7 @@ scene('a renter’s trips', async ({ world, open, show }) => {
   await world.passTo(booking.end + HOUR / 2);
   await world.checkOut(booking);
   await expect(shown(page, 'The car is returned')).toBeVisible();
-  await show(page, 'trips-completed', { tall: 2100 });
+  await show(page, 'trips-completed', { tall: 1950 });
   await tap(page, /^Record and receipt/);
   await expect(shown(page, 'Checked out')).toBeVisible();
   await show(page, 'trips-record', { tall: 1300 });
@@ -58,7 +58,7 @@ scene('a renter’s trips', async ({ world, open, show }) => {
   await tap(page, 'Past (2)', 'tab');
   await tap(page, /Maybach/);
   await expect(shown(page, 'Hold released')).toBeVisible();
-  await show(page, 'trips-declined', { tall: 2100 });
+  await show(page, 'trips-declined', { tall: 1950 });
   await tap(page, 'Back');
   await setPhone(page, { network: 'offline' });
   await show(page, 'trips-offline');
@@ -77,7 +77,7 @@ scene('a host’s trips', async ({ world, open, show }) => {
   });
   const page = await open(host, paths.trip(booking.id));
   await expect(shown(page, 'Plate 8KRB150')).toBeVisible();
-  await show(page, 'trips-request', { tall: 1800 });
+  await show(page, 'trips-request', { tall: 1650 });
   await tap(page, 'Decline');
   await show(page, 'trips-decline');
   await tap(page, 'Not now');
