@@ -55,4 +55,5 @@ export type SupportRefusal =
   | 'reasonNamesPerson'
   | 'alreadyReported'
   | 'reportsSelf'
+  | 'chargeUnderWay'
   | 'noMatch';

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { reportReasons } from '../records/support';
-import { noteField } from './fields';
+import { noteField, typedMoneyField } from './fields';
 
 export const questionFields = { text: noteField };
 
@@ -14,3 +14,21 @@ export const reportFields = {
 };
 
 export const reasonFields = { reason: noteField };
+
+export const questionForm = Joi.object(questionFields);
+
+export const reportForm = Joi.object(reportFields);
+
+/** With `most`, it also takes an amount up to that. */
+export const reasonForm = (most?: { amount: number; currency: string }) =>
+  Joi.object({
+    ...reasonFields,
+    ...(most && {
+      amount: typedMoneyField(() => most.currency).custom(
+        (amount: number | string, helpers) =>
+          typeof amount === 'number' && amount > most.amount
+            ? helpers.error('money.overMost')
+            : amount,
+      ),
+    }),
+  });

@@ -35,7 +35,7 @@ export const refund = deskAction('refund', {
     const isCharging = payments.some(
       each => each.state === 'held' && each.keep > 0,
     );
-    refuseIf(isCharging && 'paymentPending');
+    refuseIf(isCharging && 'chargeUnderWay');
     return applyMove(work, id, 'refundAsSupport', 'support', { amount, note });
   },
 });
