@@ -21,11 +21,17 @@ function findProgram(names: string[], advice: string) {
   return found;
 }
 
+/** The headless build comes first: it opens a page for a tenth of the work. */
 export const findChromium = () =>
   findProgram(
     process.env.CHROMIUM
       ? [process.env.CHROMIUM]
-      : ['chromium', 'chromium-browser', 'google-chrome'],
+      : [
+          'chromium-headless-shell',
+          'chromium',
+          'chromium-browser',
+          'google-chrome',
+        ],
     'Chromium is not on PATH. Install it, or set CHROMIUM to its path.',
   );
 

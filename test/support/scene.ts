@@ -13,6 +13,16 @@ async function settle(page) {
   });
 }
 
+async function picturesArrived(page) {
+  const pictures = (await page.requests()).filter(
+    each => each.resourceType() === 'image',
+  );
+  await Promise.allSettled(
+    pictures.map(async each => (await each.response())?.finished()),
+  );
+  await settle(page);
+}
+
 async function photograph(page, name, { tall }) {
   const usual = page.viewportSize();
   const sizes = {
@@ -26,8 +36,9 @@ async function photograph(page, name, { tall }) {
     });
     await page.setViewportSize(size);
     await settle(page);
-    // Pictures arrive over the network, and a list lays itself out twice.
-    await page.waitForTimeout(variant === 'light' ? 700 : 200);
+    // A list lays itself out twice, and only then asks for its pictures.
+    await page.waitForTimeout(300);
+    await picturesArrived(page);
     await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
   }
   await page.setViewportSize(usual);
