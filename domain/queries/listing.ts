@@ -30,3 +30,12 @@ export const tripBlockAt = (hostId: string, vehicleId: string, start: number) =>
     ],
     limit: 1,
   });
+
+export const anyCarShowing = (photoUrl: string) =>
+  query('vehicles', {
+    where: [['photoUrls', 'array-contains', photoUrl]],
+    limit: 1,
+  });
+
+export const anyTripShowing = (photoUrl: string) =>
+  query('bookings', { where: [['car.photoUrl', '==', photoUrl]], limit: 1 });

@@ -8,6 +8,7 @@ export type JobKind =
   | 'followLeaversClaim'
   | 'forgetCard'
   | 'forgetCode'
+  | 'forgetPhoto'
   | 'gatherPayout'
   | 'mail'
   | 'paymentStep'

@@ -16,6 +16,7 @@ import { gatherPayout } from './hosting/gather';
 import { checkPayoutAccount } from './hosting/payoutAccount';
 import { retryPayout, sendPayout } from './hosting/send';
 import { listingActions } from './listing/actions';
+import { forgetPhoto } from './listing/forgetPhoto';
 import { messagesActions } from './messages/actions';
 import { followMessage } from './messages/threads';
 import { mailNotice, pushNotice } from './notices/deliver';
@@ -62,6 +63,7 @@ export const jobHandlers: JobHandlers = {
   followLeaversClaim,
   forgetCard,
   forgetCode,
+  forgetPhoto,
   gatherPayout,
   mail: mailNotice,
   paymentStep: takePaymentStep,

@@ -78,3 +78,18 @@ test('what is no photo, too large or too frequent is refused by name', async () 
   await world.pass(rates.upload.per);
   expect(await outcomeOf(upload(person, whole))).toBe('accepted');
 });
+
+test('a photo taken off a listing is deleted, unless a trip or a copied car shows it', async () => {
+  const shots = ['left', 'right', 'front', 'back'];
+  const { host, car } = await world.trip('confirmed', { car: { shots } });
+  const [, copied, , kept] = car.photoUrls;
+  await world.car(host, { photoUrls: [copied] });
+  await world.db.transact(async tx =>
+    tx.update('listings', car.id, { photoUrls: [kept] }),
+  );
+  await host.call('listing.publish', { vehicleId: car.id, pairingCode: null });
+  const files = await Promise.all(
+    car.photoUrls.map(id => readPublicPhoto(world.db, `${id}_small`)),
+  );
+  expect(files.map(Boolean)).toEqual([true, true, false, true]);
+});

@@ -6,7 +6,7 @@ import { saveVehicle } from './saveVehicle';
 
 /**
  * Takes a car with no open trips off Kerbkey for good. Its public document and
- * its photo files stay, because past trips and copied listings point at them.
+ * its cover photo stay, because past trips and favourites point at them.
  */
 export async function retireCar(work: Work, vehicle: Vehicle) {
   const { id, hostId } = vehicle;

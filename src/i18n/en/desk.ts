@@ -151,6 +151,7 @@ export const deskWords = {
     followLeaversClaim: 'Following a deleted user’s claim',
     forgetCard: 'Removing a saved card',
     forgetCode: 'Deleting an old sign-in code',
+    forgetPhoto: 'Deleting a removed photo',
     gatherPayout: 'Preparing a payout',
     mail: 'Sending an e-mail',
     paymentStep: 'Charging or refunding a trip',

@@ -159,6 +159,7 @@ export const deskWords = {
     followLeaversClaim: 'Suivi de la réclamation d’un compte supprimé',
     forgetCard: 'Suppression d’une carte',
     forgetCode: 'Suppression d’un ancien code de connexion',
+    forgetPhoto: 'Suppression d’une photo retirée',
     gatherPayout: 'Préparation d’un versement',
     mail: 'Envoi d’un e-mail',
     paymentStep: 'Débit ou remboursement d’un trajet',
