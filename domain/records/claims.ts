@@ -2,6 +2,7 @@ import { angles } from './trips';
 
 export type ClaimEventKind =
   | 'claimFiled'
+  | 'lateChargeDue'
   | 'claimAccepted'
   | 'claimContested'
   | 'claimUnanswered'

@@ -10,12 +10,16 @@ export function useNow(tick = 30 * SECOND) {
   const [phoneTime, setPhoneTime] = useState(clock.now);
   useEffect(() => {
     const update = () => setPhoneTime(clock.now());
+    // A new skew was measured just now, not at the last tick.
+    if (skew !== 0) {
+      update();
+    }
     const timer = setInterval(update, tick);
     const stop = clock.onJump(update);
     return () => {
       clearInterval(timer);
       stop();
     };
-  }, [clock, tick]);
+  }, [clock, skew, tick]);
   return phoneTime + skew;
 }

@@ -7,9 +7,8 @@ import { useRecord } from './useRecords';
 
 /** The newest copy on the phone, whether it was read alone or in a list. */
 const keptTrip = ({ kept }: State, bookingId: string) =>
-  Object.entries(kept)
-    .filter(([question]) => question.startsWith('{"from":"bookings"'))
-    .flatMap(([, answer]) => answer as Booking[] | Booking | null)
+  Object.values(kept.bookings ?? {})
+    .flatMap(answer => answer as Booking[] | Booking | null)
     .reverse()
     .find(booking => booking?.id === bookingId);
 

@@ -31,7 +31,7 @@ export async function keepLateClaim(
   if (isDue) {
     await announceClaim(work, claim, {
       by: 'system',
-      event: 'claimFiled',
+      event: 'lateChargeDue',
       tell: { renter: 'lateChargeDue' },
     });
   }

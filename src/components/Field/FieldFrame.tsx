@@ -55,6 +55,7 @@ export const useFieldBox = themedStyles(palette => ({
     borderColor: palette.fieldLine,
     backgroundColor: palette.surface,
   },
+  opener: { paddingVertical: 10 },
   focused: {
     borderColor: palette.brandText,
     boxShadow: `0 0 0 1px ${palette.brandText}`,

@@ -27,7 +27,7 @@ export function OpenerField({ shown, icon, onPress, ...frame }: OpenerProps) {
       <Tappable
         aria-label={`${frame.label}: ${text}`}
         onPress={onPress}
-        style={[box.box, !!frame.error && box.wrong]}
+        style={[box.box, box.opener, !!frame.error && box.wrong]}
       >
         {icon && <Icon name={icon} size={18} colour="muted" />}
         <Text variant="field" colour={shown ? 'text' : 'muted'} grow>

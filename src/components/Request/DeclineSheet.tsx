@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { declineSchema } from '@domain/schemas/trips';
 import { toast } from '@/helpers/toast';
 import { useAction } from '@/hooks/useAction';
-import { useJoiForm } from '@/hooks/useJoiForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { FormTextField } from '../Field/TextField';
 import { ConfirmSheet } from '../Sheet/ConfirmSheet';
 
@@ -10,14 +10,15 @@ type Props = { bookingId: string; onClose(): void };
 
 export function DeclineSheet({ bookingId, onClose }: Props) {
   const { t } = useTranslation('trips');
-  const { control, handleSubmit } = useJoiForm<{ note: string }>(
+  const { control, handleSubmit, dropDraft } = useDraftForm<{ note: string }>(
     declineSchema,
-    { note: '' },
+    { key: `decline.${bookingId}`, initial: { note: '' } },
   );
   const declining = useAction('trip.decline');
   const decline = handleSubmit(async ({ note }) => {
     if ((await declining.run({ bookingId, note })).ok) {
       onClose();
+      dropDraft();
       toast(t('request.declined'));
     }
   });

@@ -49,6 +49,7 @@ const looks: Record<TripEventKind, Look> = {
   endDispute: good,
   refundAsSupport: money,
   claimFiled: claim,
+  lateChargeDue: time,
   claimAccepted: claim,
   claimContested: claim,
   claimUnanswered: claim,

@@ -32,9 +32,7 @@ export function TripSpan({ span, zone }: { span: Span; zone: string }) {
             </Column>
           ))}
         </Column>
-        <View style={styles.length}>
-          <Badge label={format.duration(span.end - span.start)} />
-        </View>
+        <Badge label={format.duration(span.end - span.start)} />
       </Row>
       <ClockNotes span={span} zone={zone} />
     </Column>
@@ -47,5 +45,4 @@ const useStyles = themedStyles(palette => ({
   start: { backgroundColor: palette.brandText },
   end: { backgroundColor: palette.amber },
   line: { flex: 1, width: 2, backgroundColor: palette.line },
-  length: { maxWidth: '32%' },
 }));

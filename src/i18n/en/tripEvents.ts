@@ -29,6 +29,7 @@ export const tripEvents = {
   acceptCheckOut: 'Check-out accepted',
   endDispute: 'Dispute closed',
   refundAsSupport: 'Refund granted',
+  lateChargeDue: 'Late charge due',
   claimFiled: 'Claim filed',
   claimAccepted: 'Claim accepted',
   claimContested: 'Claim contested',

@@ -27,6 +27,7 @@ export const tripEvents = {
   acceptCheckOut: 'Retour accepté',
   endDispute: 'Litige clos',
   refundAsSupport: 'Remboursement accordé',
+  lateChargeDue: 'Frais de retard dus',
   claimFiled: 'Réclamation déposée',
   claimAccepted: 'Réclamation acceptée',
   claimContested: 'Réclamation contestée',

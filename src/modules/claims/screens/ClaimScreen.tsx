@@ -9,6 +9,7 @@ import { LoadedPage } from '@/components/Loaded/LoadedPage';
 import { Section } from '@/components/Section/Section';
 import { useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
+import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { ClaimHelp } from '../components/ClaimHelp';
 import { ClaimPage } from '../components/ClaimPage';
@@ -19,7 +20,7 @@ import { TripHeading } from '../components/TripHeading';
 function ClaimWithTrip({ claim }: { claim: Claim }) {
   const { t } = useTranslation('claims');
   const party = partyOf(claim, useMe().id);
-  const trip = useRecord('bookings', claim.bookingId, { keep: true });
+  const trip = useTrip(claim.bookingId);
   return (
     <LoadedPage title={t(`titles.${claim.type}`)} source={trip}>
       {booking => (

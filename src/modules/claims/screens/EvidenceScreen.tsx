@@ -12,7 +12,8 @@ import { ListRow } from '@/components/ListRow/ListRow';
 import { LoadedPage } from '@/components/Loaded/LoadedPage';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { useMe } from '@/hooks/useMe';
-import { useList, useRecord } from '@/hooks/useRecords';
+import { useList } from '@/hooks/useRecords';
+import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { ReviewButtons, ReviewWindow } from '../components/CheckOutReview';
 import { ClaimLinks } from '../components/ClaimLinks';
@@ -68,7 +69,7 @@ function EvidencePage({ booking }: { booking: Booking }) {
 
 export function EvidenceScreen({ route }: ScreenProps<'Evidence'>) {
   const { t } = useTranslation('claims');
-  const trip = useRecord('bookings', route.params.bookingId, { keep: true });
+  const trip = useTrip(route.params.bookingId);
   return (
     <LoadedPage title={t('evidence.title')} source={trip}>
       {booking => <EvidencePage booking={booking} />}

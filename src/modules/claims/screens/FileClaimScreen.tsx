@@ -5,7 +5,8 @@ import { LoadedPage } from '@/components/Loaded/LoadedPage';
 import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { useMe } from '@/hooks/useMe';
-import { useList, useRecord } from '@/hooks/useRecords';
+import { useList } from '@/hooks/useRecords';
+import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { ClaimForm } from '../components/ClaimForm';
 
@@ -15,7 +16,7 @@ export function FileClaimScreen({
 }: ScreenProps<'FileClaim'>) {
   const { t } = useTranslation('claims');
   const { bookingId } = route.params;
-  const trip = useRecord('bookings', bookingId, { keep: true });
+  const trip = useTrip(bookingId);
   const filed = useList(claimsOfTrip(bookingId, useMe().id), { keep: true });
   const title = t('file.title');
   const [first, ...others] = typesLeftToFile(filed.data ?? []);

@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { unreadNotices } from '@domain/queries/core';
-import { IconButton } from '@/components/Button/IconButton';
+import { InboxButton } from '@/components/InboxButton/InboxButton';
 import { Column, Row } from '@/components/Layout/Layout';
 import { Text } from '@/components/Text/Text';
 import { useMe } from '@/hooks/useMe';
-import { useList } from '@/hooks/useRecords';
 import type { Dashboard } from '../hooks/useDashboard';
 
 export function Greeting({ dashboard }: { dashboard: Dashboard | undefined }) {
-  const { t } = useTranslation(['hosting', 'messages']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('hosting');
   const me = useMe();
-  const unread = useList(unreadNotices(me.id));
   const { cars = [], active = [] } = dashboard ?? {};
   const summary = [
     cars.length > 0 && t('greeting.cars', { count: cars.length }),
@@ -33,13 +28,7 @@ export function Greeting({ dashboard }: { dashboard: Dashboard | undefined }) {
           {summary.join(' · ') || t('greeting.welcome')}
         </Text>
       </Column>
-      <IconButton
-        on="green"
-        icon="notifications-outline"
-        label={t('messages:inbox.title')}
-        count={unread.data?.length}
-        onPress={() => navigation.navigate('Inbox')}
-      />
+      <InboxButton />
     </Row>
   );
 }

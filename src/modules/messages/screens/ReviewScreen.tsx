@@ -8,7 +8,7 @@ import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { TripReviews } from '@/components/Rating/TripReviews';
 import { useOwnReview } from '@/components/Rating/useOwnReview';
-import { useRecord } from '@/hooks/useRecords';
+import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { ReviewFormPage } from '../components/ReviewFormPage';
 
@@ -65,7 +65,7 @@ function TripReview({ booking }: Props) {
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>) {
   const { t } = useTranslation('messages');
-  const trip = useRecord('bookings', route.params.bookingId, { keep: true });
+  const trip = useTrip(route.params.bookingId);
   return (
     <LoadedPage title={t('review.title')} source={trip}>
       {booking => <TripReview key={booking.id} booking={booking} />}

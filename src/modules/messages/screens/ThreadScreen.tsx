@@ -7,7 +7,8 @@ import { Loaded } from '@/components/Loaded/Loaded';
 import { LoadedPage } from '@/components/Loaded/LoadedPage';
 import { OfflineBanner, PageBody, PageShell } from '@/components/Page/parts';
 import { useMe } from '@/hooks/useMe';
-import { usePagedList, useRecord } from '@/hooks/useRecords';
+import { usePagedList } from '@/hooks/useRecords';
+import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { MessageList } from '../components/MessageList';
 import { ThreadFooter } from '../components/ThreadFooter';
@@ -59,7 +60,7 @@ function Conversation({ booking }: { booking: Booking }) {
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const { t } = useTranslation();
-  const trip = useRecord('bookings', route.params.bookingId, { keep: true });
+  const trip = useTrip(route.params.bookingId);
   return (
     <LoadedPage title={t('tabs.messages')} source={trip}>
       {booking => <Conversation key={booking.id} booking={booking} />}
