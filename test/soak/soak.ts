@@ -79,7 +79,7 @@ function nextPause({ luck, now, outageEnds }) {
   if (now() < outageEnds) {
     return luck.wait(2 * HOUR, 16 * HOUR);
   }
-  return luck.chance(0.015) ? luck.wait(8 * HOUR, 3 * DAY) : luck.wait(3 * MINUTE, 2 * HOUR);
+  return luck.chance(0.025) ? luck.wait(8 * HOUR, 3 * DAY) : luck.wait(3 * MINUTE, 2 * HOUR);
 }
 
 async function takeSteps(soak, steps, onProgress) {
