@@ -2,7 +2,6 @@ import Joi from 'joi';
 import type { ListingCalls } from '@domain/api/listing';
 import { carName } from '@domain/format';
 import { limits } from '@domain/limits';
-import { countOpenTrips } from '@domain/listing/openTrips';
 import { idField } from '@domain/schemas/fields';
 import {
   blockPlanSchema,
@@ -62,7 +61,7 @@ export const listingActions: Actions<keyof ListingCalls> = {
     run: ({ once, user }, { vehicleId }) =>
       once(async work => {
         const car = await ownCar(work, user.id, vehicleId);
-        refuseIf(countOpenTrips(car, work.now) > 0 && 'carHasTrips');
+        refuseIf(car.booked.length > 0 && 'carHasTrips');
         await retireCar(work, car);
       }),
   },

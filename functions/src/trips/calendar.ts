@@ -24,11 +24,9 @@ export async function keepCalendar(
   }
   const { id, vehicleId, hostId, start, end } = after;
   const car = await work.need('vehicles', vehicleId);
-  const others = car.booked.filter(
-    span =>
-      span.start !== had?.span.start &&
-      span.end + car.turnaroundMinutes * 60_000 > work.now,
-  );
+  // Times that are over stay until their booking closes, or a late trip could
+  // extend across them.
+  const others = car.booked.filter(span => span.start !== had?.span.start);
   work.update('vehicles', vehicleId, {
     booked: has ? [...others, has.span] : others,
   });

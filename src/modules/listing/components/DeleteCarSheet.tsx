@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { carName } from '@domain/format';
-import { countOpenTrips } from '@domain/listing/openTrips';
 import type { Vehicle } from '@domain/records/cars';
 import { RefusalCallout } from '@/components/Callout/Callout';
 import { CarStatusToggle } from '@/components/HostCar/CarStatusToggle';
@@ -9,7 +8,6 @@ import { ConfirmSheet } from '@/components/Sheet/ConfirmSheet';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { toast } from '@/helpers/toast';
 import { useAction } from '@/hooks/useAction';
-import { useNow } from '@/hooks/useNow';
 
 type Props = { car: Vehicle; onDeleted(): void; onClose(): void };
 
@@ -24,7 +22,7 @@ export function DeleteCarSheet({ car, onDeleted, onClose }: Props) {
     }
   }
 
-  return countOpenTrips(car, useNow()) > 0 ? (
+  return car.booked.length > 0 ? (
     <Sheet title={t('remove.notYet')} onClose={onClose}>
       <RefusalCallout refusal={{ code: 'carHasTrips' }} />
       <ListRow

@@ -3,10 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isEqual } from 'es-toolkit';
 import type { ListingForm } from '@domain/listing/form';
-import { countOpenTrips } from '@domain/listing/openTrips';
 import type { Vehicle } from '@domain/records/cars';
 import { Callout } from '@/components/Callout/Callout';
-import { useNow } from '@/hooks/useNow';
 
 export const PublishedListing = createContext<{
   car: Vehicle;
@@ -18,11 +16,10 @@ type Props = { name: 'place' | 'plate' | 'accessMethod' };
 /** Warns that trips already booked keep what this field said before. */
 export function KeptTermsNotice({ name }: Props) {
   const { t } = useTranslation('listing');
-  const now = useNow();
   const published = useContext(PublishedListing);
   const value = useWatch<ListingForm>({ name });
   const isChanged = published && !isEqual(value, published.form[name]);
-  const count = isChanged ? countOpenTrips(published.car, now) : 0;
+  const count = isChanged ? published.car.booked.length : 0;
   return (
     count > 0 && (
       <Callout
