@@ -8,9 +8,6 @@ export const dueJobs = (now: number, limit: number) =>
     limit,
   });
 
-export const answersBefore = (time: number, limit: number) =>
-  query('answers', { where: [['createdAt', '<', time]], limit });
-
 export const rateCountsBefore = (time: number, limit: number) =>
   query('rateCounts', { where: [['createdAt', '<', time]], limit });
 

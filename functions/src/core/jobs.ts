@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { answersBefore, dueJobs, rateCountsBefore } from '@domain/queries/core';
+import { dueJobs, rateCountsBefore } from '@domain/queries/core';
 import type { Job, JobKind } from '@domain/records/machinery';
 import { Refused } from '@domain/refusal';
 import { DAY } from '@domain/time';
@@ -66,18 +66,12 @@ export const takeUp = (run: Run, id: string) =>
     return taken;
   });
 
-async function forgetOld(run: Run) {
-  const stale = [
-    answersBefore(run.now() - 7 * DAY, 400),
-    rateCountsBefore(run.now() - DAY, 400),
-  ];
-  for (const query of stale) {
-    const records = await run.db.list<'answers' | 'rateCounts'>(query);
-    if (records.length > 0) {
-      await run.transact(async work =>
-        records.forEach(({ id }) => work.delete(query.from, id)),
-      );
-    }
+async function forgetOldRates(run: Run) {
+  const stale = await run.db.list(rateCountsBefore(run.now() - DAY, 400));
+  if (stale.length > 0) {
+    await run.transact(async work =>
+      stale.forEach(({ id }) => work.delete('rateCounts', id)),
+    );
   }
 }
 
@@ -98,5 +92,5 @@ export async function sweep(run: Run, handlers: JobHandlers) {
       break;
     }
   }
-  await forgetOld(run);
+  await forgetOldRates(run);
 }
