@@ -96,6 +96,7 @@ export type Booking = Span &
     correction: (Readings & { at: number }) | null;
     /** What a connected car last confirmed; `unsure` after a lock that failed. */
     doors: 'locked' | 'unlocked' | 'unsure';
+    unlockedAt: number | null;
     /** Holds the payout and any late charge until it is settled. */
     lockedOut: { at: number; settled: boolean } | null;
     /** The due time of the last reminder sent. */

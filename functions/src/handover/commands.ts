@@ -42,7 +42,9 @@ async function ask(
 
 /** Logs a command's answer once, and gives its booking if this was the once. */
 async function logAnswer(work: Work, command: CarCommand, answer: CarAnswer) {
-  if ((await work.get('carCommands', command.id))?.answer === answer) {
+  const earlier = (await work.get('carCommands', command.id))?.answer;
+  // Twins can hear different answers. Only a success overrules a failure.
+  if (earlier === 'confirmed' || (earlier && answer !== 'confirmed')) {
     return null;
   }
   work.set('carCommands', { ...command, answer });
@@ -73,6 +75,19 @@ async function noteFailure(work: Work, booking: Booking, kind: CarCommandKind) {
       unlockFailures: booking.unlockFailures + 1,
     });
   }
+}
+
+function afterCommand(
+  booking: Booking,
+  { kind, sentAt }: CarCommand,
+  now: number,
+): Booking {
+  if (kind === 'unlock') {
+    return { ...booking, doors: 'unlocked', unlockedAt: now };
+  }
+  // An unlock that crossed this lock may have reached the car after it.
+  const wasCrossed = (booking.unlockedAt ?? 0) > sentAt;
+  return wasCrossed ? booking : { ...booking, doors: 'locked' };
 }
 
 type Errand = {
@@ -139,10 +154,7 @@ export async function commandCar(call: UserCall, errand: Errand) {
     const booking = await errand.authorise(work);
     await logAnswer(work, command, answer);
     work.forgive('watchUnlock', command.id);
-    await saveBooking(work, {
-      ...booking,
-      doors: command.kind === 'lock' ? 'locked' : 'unlocked',
-    });
+    await saveBooking(work, afterCommand(booking, command, work.now));
     await errand.onConfirmed?.(work);
   });
 }

@@ -49,6 +49,7 @@ export const newBooking = (
   checkIn: null,
   correction: null,
   doors: 'locked',
+  unlockedAt: null,
   lockedOut: null,
   remindedFor: 0,
   lateHours: 0,
