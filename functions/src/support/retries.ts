@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { Refused } from '@domain/refusal';
 import { idField } from '@domain/schemas/fields';
+import { refuseIf } from '../core/action';
 import { takeUp } from '../core/jobs';
 import { deskAction } from './deskAction';
 import { findJob, findPayout } from './matters';
@@ -10,7 +11,11 @@ export const retryJob = deskAction('retryJob', {
   find: findJob,
   // Not owed afresh: its count of tries is what makes a payment ask the
   // processor whether an earlier one went through.
-  act: async (work, { id }) => work.update('jobs', id, { dueAt: work.now }),
+  async act(work, { id, attempts }) {
+    // It has been done, and set again as a deadline. Run early, that would be lost.
+    refuseIf(attempts === 0 && 'alreadyDone');
+    work.update('jobs', id, { dueAt: work.now });
+  },
   async afterwards(call, { jobId }) {
     const job = await takeUp(call, jobId);
     if (job) {
