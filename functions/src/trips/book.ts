@@ -16,6 +16,7 @@ import {
 } from '@domain/schemas/fields';
 import { refuseIf, type Actions } from '../core/action';
 import type { Reader } from '../core/database';
+import { inTurn } from '../core/inTurn';
 import { spendRate } from '../core/rateLimit';
 import type { Work } from '../core/run';
 import { tell } from '../notices/tell';
@@ -129,7 +130,8 @@ export const bookActions: Actions<'trip.book'> = {
       } as const;
       await call.transact(work => spendRate(work, 'payment', userId));
 
-      return holdAndSpend(call, charge, call.once, async (work, held) => {
+      const reserve = inTurn(plan.vehicleId, call.once);
+      return holdAndSpend(call, charge, reserve, async (work, held) => {
         const {
           car,
           renter,
