@@ -27,7 +27,10 @@ async function payAtOnce(slotOf) {
   const outcomes = await Promise.all(
     renters.map((renter, index) =>
       outcomeOf(
-        callerFor({ server }, renter.id)('trip.book', world.plan(renter, car, slotOf(index))),
+        callerFor({ server }, renter.id)(
+          'trip.book',
+          world.plan(renter, car, slotOf(index)),
+        ),
       ),
     ),
   );

@@ -66,7 +66,9 @@ async function trigger(soak, step, collection, id) {
 }
 
 function underRules({ soak, step, actor }, verb, collection, id, operate) {
-  const entry = soak.journal.begin(step, actor, `${verb} ${collection}`, { id });
+  const entry = soak.journal.begin(step, actor, `${verb} ${collection}`, {
+    id,
+  });
   return soak.timeline.after(soak.luck.wait(5, 500), async () => {
     const operation = operate(doc(soak.clients.as(actor), collection, id));
     entry.outcome = (await isAllowed(operation)) ? 'accepted' : 'denied';

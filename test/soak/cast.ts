@@ -35,13 +35,23 @@ export function join(soak, role) {
 }
 
 /** Stores photos as uploads would, without the cost of resizing them. */
-export async function photos({ soak, actor }, count, purpose, bookingId = null) {
+export async function photos(
+  { soak, actor },
+  count,
+  purpose,
+  bookingId = null,
+) {
   const ids = range(count).map(() => soak.newId('photo'));
   const origin = { ownerId: actor, purpose, bookingId, source: 'camera' };
   await soak.timeline.after(0, () =>
     soak.stage.server.db.transact(async tx =>
       ids.forEach(id =>
-        storePhoto(tx, { ...origin, id, createdAt: soak.now() }, [actor], files),
+        storePhoto(
+          tx,
+          { ...origin, id, createdAt: soak.now() },
+          [actor],
+          files,
+        ),
       ),
     ),
   );

@@ -46,7 +46,8 @@ export function createJournal(now, print) {
 
   const addOne = (tally, name) => (tally[name] = (tally[name] ?? 0) + 1);
   const count = (table, name) => addOne(tallies[table], name);
-  const countMove = (name, outcome) => addOne((tallies.moves[name] ??= {}), outcome);
+  const countMove = (name, outcome) =>
+    addOne((tallies.moves[name] ??= {}), outcome);
 
   return { begin, violate, count, countMove, violations, tallies };
 }

@@ -9,7 +9,9 @@ const options = Joi.object({
 });
 
 const row = (name, cells, note = '') =>
-  `${name.padEnd(30)}${cells.map(cell => String(cell).padStart(9)).join('')}  ${note}`.trimEnd();
+  `${name.padEnd(30)}${cells
+    .map(cell => String(cell).padStart(9))
+    .join('')}  ${note}`.trimEnd();
 
 function moveRow([name, { accepted = 0, died = 0, ...refusals }]) {
   const reasons = Object.entries(refusals).sort((a, b) => b[1] - a[1]);
@@ -21,7 +23,9 @@ function moveRow([name, { accepted = 0, died = 0, ...refusals }]) {
 const tallyRows = (title, tally) => [
   '',
   row(title, ['times']),
-  ...Object.keys(tally).sort().map(name => row(name, [tally[name]])),
+  ...Object.keys(tally)
+    .sort()
+    .map(name => row(name, [tally[name]])),
 ];
 
 async function main() {
@@ -30,7 +34,11 @@ async function main() {
   });
   const { seed, steps } = await options.validateAsync({ ...values });
   const began = performance.now();
-  const { moves, faults, states, violations } = await runSoak({ seed, steps, print: console.log });
+  const { moves, faults, states, violations } = await runSoak({
+    seed,
+    steps,
+    print: console.log,
+  });
   const seconds = (performance.now() - began) / 1000;
   const lines = [
     '',
@@ -39,7 +47,9 @@ async function main() {
     ...tallyRows('Fault', faults),
     ...tallyRows('Outcome', states),
     '',
-    `Seed ${seed} took ${seconds.toFixed(0)} s, ${(steps / seconds).toFixed(1)} steps a second`,
+    `Seed ${seed} took ${seconds.toFixed(0)} s, ${(steps / seconds).toFixed(
+      1,
+    )} steps a second`,
     `${steps} steps, ${violations.length} violations`,
   ];
   console.log(lines.join('\n'));

@@ -23,10 +23,14 @@ const PROGRESS_EVERY = 250;
 const START = Date.UTC(new Date().getUTCFullYear() + 1, 1, 25);
 
 async function openSoak(seed, print) {
-  const stage = localStage(testPorts(), `demo-soak-${randomUUID().slice(0, 8)}`, {
-    clock: 'stopped',
-    pictures: 'blank',
-  });
+  const stage = localStage(
+    testPorts(),
+    `demo-soak-${randomUUID().slice(0, 8)}`,
+    {
+      clock: 'stopped',
+      pictures: 'blank',
+    },
+  );
   await stage.setClock(START);
   const { db, now } = stage.server;
   const records = createRecords();
@@ -69,7 +73,10 @@ function nextBurst(soak) {
   const chosen = [];
   for (let left = luck.whole(2, MOST_AT_ONCE); left > 0; left -= 1) {
     const move = chooseMove(soak, chosen);
-    burst.push({ name: move.row.name, play: step => playMove(soak, step, move) });
+    burst.push({
+      name: move.row.name,
+      play: step => playMove(soak, step, move),
+    });
     chosen.push(move);
   }
   return burst;
@@ -79,7 +86,9 @@ function nextPause({ luck, now, outageEnds }) {
   if (now() < outageEnds) {
     return luck.wait(2 * HOUR, 16 * HOUR);
   }
-  return luck.chance(0.025) ? luck.wait(8 * HOUR, 3 * DAY) : luck.wait(3 * MINUTE, 2 * HOUR);
+  return luck.chance(0.025)
+    ? luck.wait(8 * HOUR, 3 * DAY)
+    : luck.wait(3 * MINUTE, 2 * HOUR);
 }
 
 async function takeSteps(soak, steps, onProgress) {
@@ -88,7 +97,9 @@ async function takeSteps(soak, steps, onProgress) {
   while (step < steps) {
     for (const { name, play } of nextBurst(soak).slice(0, steps - step)) {
       step += 1;
-      soak.meanwhile(play(step).then(outcome => soak.journal.countMove(name, outcome)));
+      soak.meanwhile(
+        play(step).then(outcome => soak.journal.countMove(name, outcome)),
+      );
       if (step % PROGRESS_EVERY === 0) {
         onProgress(step);
       }
@@ -106,7 +117,9 @@ function countEndings({ records, journal }) {
     payouts: ({ tries }) => `payout ${tries > 1 ? 'retried' : 'paid at once'}`,
   };
   for (const [from, endingOf] of Object.entries(endings)) {
-    records.all(from).forEach(record => journal.count('states', endingOf(record)));
+    records
+      .all(from)
+      .forEach(record => journal.count('states', endingOf(record)));
   }
 }
 
@@ -123,7 +136,9 @@ export async function runSoak({ seed, steps, print = _line => {} }) {
     await assembleCast(soak);
     await takeSteps(soak, steps, step => {
       const day = Math.ceil((soak.now() - START) / DAY);
-      print(`Step ${step} of ${steps}, day ${day}, ${journal.violations.size} violations`);
+      print(
+        `Step ${step} of ${steps}, day ${day}, ${journal.violations.size} violations`,
+      );
     });
     await checkStored(checkSafety);
     await windDown(soak, steps);
@@ -131,7 +146,9 @@ export async function runSoak({ seed, steps, print = _line => {} }) {
     countEndings(soak);
   }
 
-  await soak.meanwhile(Promise.all([story(), timeline.play(2 * MINUTE + steps * SECOND)]));
+  await soak.meanwhile(
+    Promise.all([story(), timeline.play(2 * MINUTE + steps * SECOND)]),
+  );
   await soak.clients.close();
   await stage.reset();
   await stage.close();

@@ -10,7 +10,12 @@ const MOST_DAYS = 60;
 const chores = [
   ['bookings', isIn('active'), 'desk.endTrip', ({ id }) => ({ bookingId: id })],
   ['cases', isIn('open'), 'desk.closeCase', ({ id }) => ({ caseId: id })],
-  ['claims', atStage('withSupport'), 'desk.upholdClaim', ({ id, amount }) => ({ claimId: id, amount })],
+  [
+    'claims',
+    atStage('withSupport'),
+    'desk.upholdClaim',
+    ({ id, amount }) => ({ claimId: id, amount }),
+  ],
 ];
 
 /** Stops the faults, and lets days pass until nothing is left to happen. */
@@ -29,7 +34,10 @@ export async function windDown(soak, step) {
     await sweep(soak, step);
     for (const [from, waits, action, input] of chores) {
       for (const record of records.all(from).filter(waits)) {
-        await call({ soak, step, actor: agent.id }, action, { ...input(record), ...REASON });
+        await call({ soak, step, actor: agent.id }, action, {
+          ...input(record),
+          ...REASON,
+        });
       }
     }
     if (timeline.isIdle() && records.all('jobs').length === 0) {

@@ -28,7 +28,11 @@ export function tripsOpenTo({ records, now }, userId) {
  * Runs as the stand-in receives an unlock. A trip can end while a rightful one
  * is on its way; `checkCarsLocked` then requires that the car was locked again.
  */
-export function checkUnlock(soak, { entry, openTrips }, { deviceId, commandId }) {
+export function checkUnlock(
+  soak,
+  { entry, openTrips },
+  { deviceId, commandId },
+) {
   const isForThisCar = trip => trip.deviceId === deviceId;
   if (tripsOpenTo(soak, entry.actor).some(isForThisCar)) {
     return;
@@ -45,8 +49,14 @@ export function checkUnlock(soak, { entry, openTrips }, { deviceId, commandId })
 }
 
 export function checkCodeRead({ journal }, { entry, openTrips }, bookingId) {
-  if (!openTrips.some(({ id, status }) => id === bookingId && status === 'active')) {
-    journal.violate('A lockbox code was given away', [bookingId], `to ${entry.actor}`);
+  if (
+    !openTrips.some(({ id, status }) => id === bookingId && status === 'active')
+  ) {
+    journal.violate(
+      'A lockbox code was given away',
+      [bookingId],
+      `to ${entry.actor}`,
+    );
   }
 }
 

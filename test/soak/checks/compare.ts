@@ -5,7 +5,9 @@ export const comparing =
   ({ journal }) =>
   (what, id, found, expected) => {
     // Through JSON, so that -0 is 0 and an absent field is an undefined one.
-    const [is, shouldBe] = [found, expected].map(value => JSON.stringify(value ?? null));
+    const [is, shouldBe] = [found, expected].map(value =>
+      JSON.stringify(value ?? null),
+    );
     if (is !== shouldBe && !isEqual(JSON.parse(is), JSON.parse(shouldBe))) {
       journal.violate(`Wrong ${what}`, [id], `is ${is}, should be ${shouldBe}`);
     }
@@ -20,7 +22,9 @@ export function indexBy(items, field) {
 /** Sums by key, leaving out what comes to nothing. */
 export function totals(pairs) {
   const sums = new Map();
-  pairs.forEach(([key, amount]) => sums.set(key, (sums.get(key) ?? 0) + amount));
+  pairs.forEach(([key, amount]) =>
+    sums.set(key, (sums.get(key) ?? 0) + amount),
+  );
   return Object.fromEntries([...sums].filter(([, sum]) => sum !== 0));
 }
 

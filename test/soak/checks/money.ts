@@ -7,7 +7,12 @@ function checkLedger(soak, holds, ordersUnder) {
     const { id, bookingId, paid, refunded, host, platform, currency } = entry;
     const [order] = ordersUnder(id);
     const hold = holds[order?.paymentId];
-    compare('ledger balance', bookingId, paid, sum([refunded, host, platform].map(Math.trunc)));
+    compare(
+      'ledger balance',
+      bookingId,
+      paid,
+      sum([refunded, host, platform].map(Math.trunc)),
+    );
     compare(
       'ledger entry, by the processor’s books',
       bookingId,
@@ -34,7 +39,11 @@ function checkCharges({ records, journal }, holds, ordersOfKind) {
     }
     if (payment && refunded > amount - payment.keep) {
       const detail = `${refunded} of ${amount - payment.keep}`;
-      journal.violate('More was refunded than was due', [payment.tripId], detail);
+      journal.violate(
+        'More was refunded than was due',
+        [payment.tripId],
+        detail,
+      );
     }
   }
 }

@@ -1,4 +1,13 @@
-const lasting = ['blocks', 'bookings', 'cases', 'claims', 'damageMarks', 'deskLog', 'tripEvents', 'vehicles'];
+const lasting = [
+  'blocks',
+  'bookings',
+  'cases',
+  'claims',
+  'damageMarks',
+  'deskLog',
+  'tripEvents',
+  'vehicles',
+];
 
 const isFailedCommand = ({ to, target }) =>
   to === 'carCommands' && target.answer !== 'confirmed';
@@ -18,7 +27,11 @@ export function watchEffects({ journal }, { action, requestId }) {
       hasActed = true;
       effects.push(writes.some(isFailedCommand) ? 'failed' : 'done');
       if (effects.length > 1 && effects.join() !== 'failed,done') {
-        journal.violate(`One ${action} took effect twice`, [requestId], effects.join(', then '));
+        journal.violate(
+          `One ${action} took effect twice`,
+          [requestId],
+          effects.join(', then '),
+        );
       }
     };
   };

@@ -11,8 +11,11 @@ function partOwed({ stopped, start }) {
 }
 
 function claimOwed(claim, { completedAt, end, lateHoursCarried, priceHour }) {
-  const hours = lateHoursCarried + Math.max(0, Math.ceil((completedAt - end) / HOUR));
-  return claim.type === 'late' ? Math.round(hours * priceHour * 1.5) : claim.amount;
+  const hours =
+    lateHoursCarried + Math.max(0, Math.ceil((completedAt - end) / HOUR));
+  return claim.type === 'late'
+    ? Math.round(hours * priceHour * 1.5)
+    : claim.amount;
 }
 
 /** Each renter has paid, and each host earned, what the trip's story says. */
@@ -21,9 +24,15 @@ function checkTrips(soak) {
   const compare = comparing(soak);
   const holds = keyBy(standIns.state.holds, hold => hold.id);
   const entriesOf = indexBy(records.all('ledger'), 'bookingId');
-  const claimsOf = indexBy(indexBy(records.all('claims'), 'stage')('paid'), 'bookingId');
+  const claimsOf = indexBy(
+    indexBy(records.all('claims'), 'stage')('paid'),
+    'bookingId',
+  );
   const goodwill = totals(
-    indexBy(records.all('deskLog'), 'action')('refund').map(({ subject, money }) => [subject.id, money.amount]),
+    indexBy(
+      records.all('deskLog'),
+      'action',
+    )('refund').map(({ subject, money }) => [subject.id, money.amount]),
   );
 
   for (const trip of records.all('bookings')) {
@@ -33,22 +42,38 @@ function checkTrips(soak) {
     const gross = sumBy(charges, hold => hold.amount);
     const net = gross - sumBy(charges, hold => hold.refunded);
     const entries = entriesOf(trip.id);
-    compare('ledger total', trip.id, sumBy(entries, entry => entry.paid - entry.refunded), net);
+    compare(
+      'ledger total',
+      trip.id,
+      sumBy(entries, entry => entry.paid - entry.refunded),
+      net,
+    );
 
-    const unpaid = trip.payments.filter(each => each.state === 'failed' && each.purpose !== 'claim');
+    const unpaid = trip.payments.filter(
+      each => each.state === 'failed' && each.purpose !== 'claim',
+    );
     const price = trip.total - sumBy(unpaid, each => each.amount);
     const claimed = sumBy(claimsOf(trip.id), claim => claimOwed(claim, trip));
     const given = goodwill[trip.id] ?? 0;
     const owed = Math.floor(price * partOwed(trip)) + claimed - given;
     // Support's refund may have come out of a claim that was later dropped.
-    const dropped = sumBy(indexBy(charges, 'purpose')('claim'), hold => hold.amount) - claimed;
+    const dropped =
+      sumBy(indexBy(charges, 'purpose')('claim'), hold => hold.amount) -
+      claimed;
     const most = owed + clamp(dropped, 0, given) + unpaid.length;
-    compare('sum paid by the renter', trip.id, net, clamp(net, owed - unpaid.length, most));
+    compare(
+      'sum paid by the renter',
+      trip.id,
+      net,
+      clamp(net, owed - unpaid.length, most),
+    );
 
     const earned = sumBy(entries, entry => entry.host);
-    const share = (trip.subtotal + trip.deliveryFee) * 0.85 * partOwed(trip) + claimed;
+    const share =
+      (trip.subtotal + trip.deliveryFee) * 0.85 * partOwed(trip) + claimed;
     const rounding = trip.payments.length;
-    const range = given || unpaid.length ? [0, net] : [share - rounding, share + rounding];
+    const range =
+      given || unpaid.length ? [0, net] : [share - rounding, share + rounding];
     compare('sum earned by the host', trip.id, earned, clamp(earned, ...range));
   }
 }
@@ -59,24 +84,39 @@ function checkHosts(soak) {
   const entriesOf = indexBy(records.all('ledger'), 'hostId');
   const payoutsOf = indexBy(records.all('payouts'), 'hostId');
   const ordersTo = indexBy(standIns.state.orders, 'accountId');
-  const byCurrency = (items, field) => totals(items.map(item => [item.currency, item[field]]));
+  const byCurrency = (items, field) =>
+    totals(items.map(item => [item.currency, item[field]]));
 
   for (const { id } of records.all('profiles')) {
     const sent = byCurrency(ordersTo(`account_${id}`), 'amount');
-    comparing(soak)('payouts, by the processor’s books', id, byCurrency(payoutsOf(id), 'amount'), sent);
+    comparing(soak)(
+      'payouts, by the processor’s books',
+      id,
+      byCurrency(payoutsOf(id), 'amount'),
+      sent,
+    );
     const paidFor = indexBy(
-      payoutsOf(id).flatMap(({ trips, createdAt }) => trips.map(trip => ({ ...trip, createdAt }))),
+      payoutsOf(id).flatMap(({ trips, createdAt }) =>
+        trips.map(trip => ({ ...trip, createdAt })),
+      ),
       'bookingId',
     );
     const cameAfterPayout = ({ host, bookingId, at }) =>
       host < 0 &&
-      paidFor(bookingId).some(({ createdAt, lines }) => createdAt <= at && sum(Object.values(lines)) > 0);
+      paidFor(bookingId).some(
+        ({ createdAt, lines }) =>
+          createdAt <= at && sum(Object.values(lines)) > 0,
+      );
     const takenBack = byCurrency(entriesOf(id).filter(cameAfterPayout), 'host');
     const earned = byCurrency(entriesOf(id), 'host');
     for (const currency of Object.keys({ ...earned, ...sent })) {
       const left = (earned[currency] ?? 0) - (sent[currency] ?? 0);
       if (left > 0 || left < (takenBack[currency] ?? 0)) {
-        journal.violate('A host was not paid what they earned', [id], `${left} ${currency} is left`);
+        journal.violate(
+          'A host was not paid what they earned',
+          [id],
+          `${left} ${currency} is left`,
+        );
       }
     }
   }
@@ -98,8 +138,14 @@ const unfinished = {
 export function checkSettled(soak) {
   const { records, standIns, journal } = soak;
   for (const [collection, isUnfinished] of Object.entries(unfinished)) {
-    for (const { id, status, lastError } of records.all(collection).filter(isUnfinished)) {
-      journal.violate(`Left hanging in ${collection}`, [id], status ?? lastError ?? '');
+    for (const { id, status, lastError } of records
+      .all(collection)
+      .filter(isUnfinished)) {
+      journal.violate(
+        `Left hanging in ${collection}`,
+        [id],
+        status ?? lastError ?? '',
+      );
     }
   }
   const orders = keyBy(standIns.state.orders, order => order.id);

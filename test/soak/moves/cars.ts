@@ -43,7 +43,10 @@ export const carMoves = {
   'listing.delete': onCar(0.6, host, isListed),
   'listing.block': {
     ...onCar(1, host, isListed),
-    input: (car, turn) => ({ vehicleIds: [car.id], ...blockPlan(car.id, turn) }),
+    input: (car, turn) => ({
+      vehicleIds: [car.id],
+      ...blockPlan(car.id, turn),
+    }),
   },
   'listing.moveBlock': onBlock(0.7, host, isHostsBlock, (block, turn) =>
     blockPlan(block.vehicleId, turn),

@@ -1,5 +1,16 @@
 import { photos } from '../cast';
-import { atStage, cardOf, host, isIn, onCar, onClaim, onMark, onTrip, renter, withNote } from './rows';
+import {
+  atStage,
+  cardOf,
+  host,
+  isIn,
+  onCar,
+  onClaim,
+  onMark,
+  onTrip,
+  renter,
+  withNote,
+} from './rows';
 
 const awaitsReview = trip => trip.awaitsHostReview;
 const payment = ({ amount }, turn) => ({ amount, cardId: cardOf(turn) });

@@ -1,5 +1,16 @@
 import { mapValues, pick } from 'es-toolkit';
-import { atStage, isIn, onCar, onCase, onClaim, onJob, onPayout, onReview, onTrip, onUser } from './rows';
+import {
+  atStage,
+  isIn,
+  onCar,
+  onCase,
+  onClaim,
+  onJob,
+  onPayout,
+  onReview,
+  onTrip,
+  onUser,
+} from './rows';
 
 export const REASON = { reason: 'The record settles it.' };
 
@@ -9,16 +20,23 @@ const stakes = ['id', 'userId', 'renterId', 'hostId', 'authorId', 'subjectId'];
 const agents = (subject, { records }) =>
   records
     .all('users')
-    .filter(({ id, isSupport }) => isSupport && stakes.every(field => subject[field] !== id))
+    .filter(
+      ({ id, isSupport }) =>
+        isSupport && stakes.every(field => subject[field] !== id),
+    )
     .map(user => user.id);
 
 const isPending = user => user.licence?.status === 'pending';
 const shown = ({ licence }) => ({
   shown: pick(licence ?? {}, ['number', 'country', 'expiry', 'photoUrl']),
 });
-const partOf = field => (subject, { soak }) => ({
-  amount: Math.ceil(subject[field] * soak.luck.pick([0.1, 0.33, 0.5, 1, 1.1])),
-});
+const partOf =
+  field =>
+  (subject, { soak }) => ({
+    amount: Math.ceil(
+      subject[field] * soak.luck.pick([0.1, 0.33, 0.5, 1, 1.1]),
+    ),
+  });
 const isShown = visibility => review => review.visibility === visibility;
 const wasPaidOut = (trip, _now, { records }) =>
   records.get('earnings', trip.id)?.inPayouts.subtotal > 0;
@@ -29,7 +47,11 @@ const rows = {
   'desk.suspendUser': onUser(0.3, agents, user => !user.suspended),
   'desk.reinstateUser': onUser(2, agents, user => user.suspended),
   'desk.hideListing': onCar(0.3, agents, isIn('active', 'paused')),
-  'desk.restoreListing': onCar(2, agents, car => car.hidden && car.status !== 'deleted'),
+  'desk.restoreListing': onCar(
+    2,
+    agents,
+    car => car.hidden && car.status !== 'deleted',
+  ),
   'desk.hideReview': onReview(0.5, agents, isShown('public')),
   'desk.restoreReview': onReview(0.4, agents, isShown('hidden')),
   'desk.refund': onTrip(
@@ -44,7 +66,12 @@ const rows = {
   },
   'desk.cancelTrip': onTrip(0.5, agents, isIn('requested', 'confirmed')),
   'desk.endTrip': onTrip(0.5, agents, isIn('active')),
-  'desk.upholdClaim': onClaim(2, agents, atStage('withSupport'), partOf('askedAmount')),
+  'desk.upholdClaim': onClaim(
+    2,
+    agents,
+    atStage('withSupport'),
+    partOf('askedAmount'),
+  ),
   'desk.rejectClaim': onClaim(0.6, agents, isIn('open')),
   'desk.closeCase': onCase(2, agents, isIn('open')),
   'desk.retryJob': onJob(2, agents, job => job.lastError !== null),
@@ -53,5 +80,8 @@ const rows = {
 
 export const deskMoves = mapValues(rows, row => ({
   ...row,
-  input: async (subject, turn) => ({ ...(await row.input(subject, turn)), ...REASON }),
+  input: async (subject, turn) => ({
+    ...(await row.input(subject, turn)),
+    ...REASON,
+  }),
 }));

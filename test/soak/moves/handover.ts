@@ -9,9 +9,12 @@ const habit = (trip, place) => parseInt(trip.id[place], 16);
 const hoursLate = [26, 5, 3, 2, 1, 0];
 
 const isAtTheCar = (trip, now) =>
-  trip.status === 'confirmed' && habit(trip, 0) > 0 && now > trip.start - 35 * MINUTE;
+  trip.status === 'confirmed' &&
+  habit(trip, 0) > 0 &&
+  now > trip.start - 35 * MINUTE;
 const isBack = (trip, now) =>
-  trip.status === 'active' && now > trip.end + (hoursLate[habit(trip, 1)] ?? -3) * HOUR;
+  trip.status === 'active' &&
+  now > trip.end + (hoursLate[habit(trip, 1)] ?? -3) * HOUR;
 const isOutWith = method => trip =>
   trip.status === 'active' && trip.car.accessMethod === method;
 const justBegan = (trip, now) =>
@@ -46,9 +49,14 @@ export const handoverMoves = {
   'trip.lastReadings': onTrip(0.5, renter, isIn('confirmed')),
   'trip.checkIn': onTrip(25, renter, isAtTheCar, inspection('checkin')),
   'trip.correctReadings': onTrip(2, renter, justBegan, readings),
-  'trip.command': onTrip(8, renter, isOutWith('connected'), (_trip, { soak }) => ({
-    kind: soak.luck.pick(['lock', 'unlock', 'unlock']),
-  })),
+  'trip.command': onTrip(
+    8,
+    renter,
+    isOutWith('connected'),
+    (_trip, { soak }) => ({
+      kind: soak.luck.pick(['lock', 'unlock', 'unlock']),
+    }),
+  ),
   'trip.lockboxCode': onTrip(3, renter, isOutWith('lockbox')),
   'trip.reportLockedOut': onTrip(
     5,

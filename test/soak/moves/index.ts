@@ -40,21 +40,29 @@ function chooseSubject(soak, { from, fits }, previous) {
   const near = fitting.filter(
     subject => previous && carOf(subject) === carOf(previous.subject),
   );
-  return luck.pick(near.length > 0 && luck.chance(SAME_CAR_ODDS) ? near : fitting);
+  return luck.pick(
+    near.length > 0 && luck.chance(SAME_CAR_ODDS) ? near : fitting,
+  );
 }
 
 /** Half of all strangers are the record's other party. */
 function chooseStranger(soak, subject, rightful) {
   const others = everyone(soak).filter(id => !rightful.includes(id));
-  const close = others.filter(id => [subject.renterId, subject.hostId].includes(id));
-  return soak.luck.pick(close.length > 0 && soak.luck.chance(0.5) ? close : others);
+  const close = others.filter(id =>
+    [subject.renterId, subject.hostId].includes(id),
+  );
+  return soak.luck.pick(
+    close.length > 0 && soak.luck.chance(0.5) ? close : others,
+  );
 }
 
 export function chooseMove(soak, alongside) {
   for (;;) {
     const row = soak.luck.weighted(moves);
     const subject = chooseSubject(soak, row, alongside.at(-1));
-    const isNew = !alongside.some(move => move.row === row && move.subject === subject);
+    const isNew = !alongside.some(
+      move => move.row === row && move.subject === subject,
+    );
     if (subject && (isNew || soak.luck.chance(SAME_MOVE_ODDS))) {
       const rightful = row.by(subject, soak);
       const isStranger = soak.luck.chance(row.strangerOdds ?? STRANGER_ODDS);
@@ -68,13 +76,21 @@ export function chooseMove(soak, alongside) {
   }
 }
 
-export async function playMove(soak, step, { row, subject, actor, isStranger }) {
+export async function playMove(
+  soak,
+  step,
+  { row, subject, actor, isStranger },
+) {
   const turn = { soak, step, actor };
   const outcome = row.play
     ? await row.play(subject, turn)
     : await call(turn, row.action, await row.input(subject, turn));
   if (isStranger && outcome === 'accepted') {
-    soak.journal.violate(`A stranger was allowed ${row.name}`, [subject.id], actor);
+    soak.journal.violate(
+      `A stranger was allowed ${row.name}`,
+      [subject.id],
+      actor,
+    );
   }
   return outcome;
 }

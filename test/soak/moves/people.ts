@@ -4,7 +4,17 @@ import { DAY } from '@domain/time';
 import { tokenise } from '@dev/standIns/cardTokens';
 import { write } from '../calls';
 import { photos } from '../cast';
-import { always, cardOf, everyone, onAccount, onReview, onThread, onTrip, parties, self } from './rows';
+import {
+  always,
+  cardOf,
+  everyone,
+  onAccount,
+  onReview,
+  onThread,
+  onTrip,
+  parties,
+  self,
+} from './rows';
 
 /** These act on whoever calls, so nobody is the wrong caller. */
 const own = (weight, fits, input?) => ({
@@ -31,16 +41,29 @@ export const peopleMoves = {
     ...own(3, needsLicence, licence),
     action: 'account.submitLicence',
   },
-  'card.add': own(1, user => user.cards.length < 2, (_user, { soak }) => ({
-    token: tokenise({
-      number: '4242424242424242',
-      expiryMonth: soak.luck.whole(1, 12),
-      expiryYear: 2099,
+  'card.add': own(
+    1,
+    user => user.cards.length < 2,
+    (_user, { soak }) => ({
+      token: tokenise({
+        number: '4242424242424242',
+        expiryMonth: soak.luck.whole(1, 12),
+        expiryYear: 2099,
+      }),
     }),
+  ),
+  'card.makeDefault': own(0.2, always, (_user, turn) => ({
+    cardId: cardOf(turn),
   })),
-  'card.makeDefault': own(0.2, always, (_user, turn) => ({ cardId: cardOf(turn) })),
-  'card.remove': own(0.6, user => user.cards.length > 1, (_user, turn) => ({ cardId: cardOf(turn) })),
-  'payout.connect': own(1, user => user.isHost && user.payoutStatus !== 'active'),
+  'card.remove': own(
+    0.6,
+    user => user.cards.length > 1,
+    (_user, turn) => ({ cardId: cardOf(turn) }),
+  ),
+  'payout.connect': own(
+    1,
+    user => user.isHost && user.payoutStatus !== 'active',
+  ),
   'block somebody': {
     ...onAccount(0.2, self, always),
     play: ({ id }, turn) =>
@@ -69,7 +92,11 @@ export const peopleMoves = {
     }),
   ),
   'write a review': {
-    ...onTrip(5, parties, (trip, now) => trip.completedAt && isRecent(trip, now)),
+    ...onTrip(
+      5,
+      parties,
+      (trip, now) => trip.completedAt && isRecent(trip, now),
+    ),
     play: (trip, turn) =>
       write(turn, 'reviews', {
         ...reviewRoles(trip, turn.actor === trip.hostId ? 'host' : 'renter'),

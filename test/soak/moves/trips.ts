@@ -1,7 +1,16 @@
 import { quotePlan } from '@domain/booking/eligibility';
 import { quoteExtension } from '@domain/booking/extension';
 import { DAY, HOUR, nextQuarterHour, QUARTER_HOUR } from '@domain/time';
-import { cardOf, everyone, host, isIn, onCar, onTrip, renter, withNote } from './rows';
+import {
+  cardOf,
+  everyone,
+  host,
+  isIn,
+  onCar,
+  onTrip,
+  renter,
+  withNote,
+} from './rows';
 
 /** Often the very times that somebody else has just asked for, or the next ones. */
 function wantedTimes(car, soak) {
@@ -16,7 +25,10 @@ function wantedTimes(car, soak) {
       ? following.end
       : nextQuarterHour(soak.now() + luck.wait(0.8 * HOUR, 2 * DAY));
   const longest = luck.chance(0.1) ? 3 * DAY : 6 * HOUR;
-  const span = { start, end: nextQuarterHour(start + luck.wait(HOUR, longest)) };
+  const span = {
+    start,
+    end: nextQuarterHour(start + luck.wait(HOUR, longest)),
+  };
   soak.lastWanted = { vehicleId: car.id, at: soak.now(), span };
   return span;
 }
@@ -24,7 +36,9 @@ function wantedTimes(car, soak) {
 function plan(car, turn) {
   const { soak } = turn;
   const span = wantedTimes(car, soak);
-  const isDelivered = soak.luck.chance(span.start > soak.now() + DAY ? 0.4 : 0.01);
+  const isDelivered = soak.luck.chance(
+    span.start > soak.now() + DAY ? 0.4 : 0.01,
+  );
   const delivery = isDelivered
     ? { lat: car.lat + 0.01, lng: car.lng, address: '1 Some Street' }
     : null;
@@ -47,15 +61,21 @@ function extension(trip, turn) {
   return { end, total, cardId: cardOf(turn) };
 }
 
-const anyoneElse = (car, soak) => everyone(soak).filter(id => id !== car.hostId);
+const anyoneElse = (car, soak) =>
+  everyone(soak).filter(id => id !== car.hostId);
 
 export const tripMoves = {
   'trip.book': onCar(30, anyoneElse, isIn('active'), plan),
   'trip.accept': onTrip(5, host, isIn('requested')),
   'trip.decline': onTrip(1, host, isIn('requested'), withNote),
-  'trip.cancel': onTrip(3, renter, isIn('requested', 'confirmed'), (trip, { soak }) => ({
-    refund: soak.luck.pick([0, 0, trip.total]),
-  })),
+  'trip.cancel': onTrip(
+    3,
+    renter,
+    isIn('requested', 'confirmed'),
+    (trip, { soak }) => ({
+      refund: soak.luck.pick([0, 0, trip.total]),
+    }),
+  ),
   'trip.cancelAsHost': onTrip(0.7, host, isIn('confirmed'), withNote),
   'trip.extend': onTrip(6, renter, isIn('confirmed', 'active'), extension),
 };
