@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { EventEmitter } from 'node:events';
 import express, { Router } from 'express';
+import { cameraSubject } from '../demo/cameraSubject';
 import { identityKeySet, signIdToken } from '../standIns/identity';
 import type { World } from '../world/world';
+import { overviewOf } from './overview';
 
 /** What the dev panel, the browser's Device and the tests steer a stack with. */
 export function controlRoutes(
   world: World,
   changes: EventEmitter,
   sweep: () => Promise<unknown>,
+  ready: Promise<unknown>,
 ) {
+  const runId = randomUUID();
   const files = new Map<string, Buffer>();
   return (
     Router()
@@ -17,8 +21,15 @@ export function controlRoutes(
       .get('/changes', (request, response) => {
         const send = (what: string) => response.write(`data: ${what}\n\n`);
         response.type('text/event-stream').flushHeaders();
+        // A page that connects again may have outlived its stack.
+        response.write(`event: run\ndata: ${runId}\n\n`);
         changes.on('change', send);
         request.on('close', () => changes.off('change', send));
+      })
+      // The page asks this first, so one that is opened early waits for the data.
+      .get('/run', async (_request, response) => {
+        await ready;
+        response.json(runId);
       })
       .get('/clock', (_request, response) => {
         response.json(world.now() - Date.now());
@@ -44,8 +55,15 @@ export function controlRoutes(
         files.clear();
         response.json(null);
       })
-      .get('/users', async (_request, response) => {
-        response.json(await world.all('users'));
+      .post('/wake', (_request, response) => {
+        changes.emit('change', 'clock');
+        response.json(null);
+      })
+      .post('/overview', async (request, response) => {
+        response.json(await overviewOf(world, request.body.userId));
+      })
+      .post('/camera-subject', async (request, response) => {
+        response.json(await cameraSubject(world, request.body.id));
       })
       .post('/sign-in-token', async (request, response) => {
         response.json(

@@ -6,7 +6,7 @@ import { context, type Plugin } from 'esbuild';
 import express from 'express';
 import { catchMail } from '../standIns/mail';
 import { localStage } from '../world/localStage';
-import { createWorld } from '../world/world';
+import { createWorld, type World } from '../world/world';
 import {
   functionsUrl,
   HOST,
@@ -35,8 +35,11 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => stopStacks().then(() => process.exit(130)));
 }
 
+/** Work that goes on while the stack starts, and that it is not ready without. */
+type Preparation = (world: World, emulatorsReady: Promise<void>) => unknown;
+
 /** The emulators, the stand-ins, the mail catcher and the page, on ten ports. */
-export async function startStack(firstPort: number) {
+export async function startStack(firstPort: number, prepare?: Preparation) {
   const ports = portsFrom(firstPort);
   await checkPrerequisites(ports);
   const folder = join('build', `stack-${firstPort}`);
@@ -71,13 +74,16 @@ export async function startStack(firstPort: number) {
     plugins: [...options.plugins, reload],
   });
   stops.push(() => bundler.dispose());
-  await bundler.rebuild();
-  await bundler.watch();
+  const ready = Promise.all([
+    bundler.rebuild().then(() => bundler.watch()),
+    emulators.ready,
+    prepare?.(world, emulators.ready),
+  ]);
 
   catchMail(stage.standIns.mail).listen(ports.smtp, HOST);
   express()
     .use('/stand-ins', standInRoutes(stage.standIns))
-    .use('/control', controlRoutes(world, changes, sweep))
+    .use('/control', controlRoutes(world, changes, sweep, ready))
     .use(
       '/fonts',
       express.static('src/assets/fonts'),
@@ -90,6 +96,6 @@ export async function startStack(firstPort: number) {
     // Longer than a client keeps an idle connection, so that none is reused as it closes.
     .listen(ports.page, HOST).keepAliveTimeout = 120_000;
 
-  await emulators.ready;
+  await ready;
   return { url: pageUrl(ports), world, sweep };
 }

@@ -15,14 +15,19 @@ const filesOf = memoize(async (svg: string) =>
   resizePhoto(await rasterise(svg)),
 );
 
-/** Stores a drawing as an upload would, but resizes each drawing only once. */
+/** A drawing in the sizes that are stored. Each drawing is resized only once. */
+export const pictureFiles = ({ pictures }: Stage, svg: string) =>
+  filesOf(pictures === 'drawn' ? svg : BLANK);
+
+/** Stores a drawing as an upload would. */
 export async function addPicture(
-  { server, pictures }: Stage,
+  stage: Stage,
   svg: string,
   origin: Pick<Photo, 'ownerId' | 'purpose'> & Partial<Photo>,
   viewerIds = [origin.ownerId],
 ) {
-  const files = await filesOf(pictures === 'drawn' ? svg : BLANK);
+  const { server } = stage;
+  const files = await pictureFiles(stage, svg);
   const photo: Photo = {
     id: randomUUID(),
     bookingId: null,

@@ -1,4 +1,5 @@
 import type { CarBody } from '@dev/art/car';
+import type { ListingTerms } from '@domain/records/cars';
 import type { hosts } from './people';
 
 const paints = {
@@ -60,8 +61,6 @@ const rules = {
   ],
 };
 
-type Fuel = 'petrol' | 'diesel' | 'hybrid' | 'electric';
-
 /** Prices are in minor units of the city's currency. */
 export type CarRow = [
   car: [
@@ -69,8 +68,8 @@ export type CarRow = [
     make: string,
     model: string,
     seats: number,
-    fuel: Fuel,
-    transmission: 'auto' | 'manual',
+    fuel: ListingTerms['fuel'],
+    transmission: ListingTerms['transmission'],
     plate: string,
   ],
   art: [body: CarBody, paint: keyof typeof paints, backdrop: number],
@@ -78,7 +77,7 @@ export type CarRow = [
   handover: [
     host: keyof typeof hosts,
     booking: 'instant' | 'request',
-    access: 'connected' | 'lockbox',
+    access: ListingTerms['accessMethod'],
     rules: keyof typeof rules,
   ],
   prices: [hour: number, day: number, delivery?: { km: number; fee: number }],
@@ -87,14 +86,17 @@ export type CarRow = [
 
 export type DemoCar = ReturnType<typeof carOf>;
 
-export function carOf([
-  [year, make, model, seats, fuel, transmission, plate],
-  [body, paint, backdrop],
-  [address, lat, lng],
-  [host, booking, accessMethod, ruleSet],
-  [priceHour, priceDay, delivery],
-  description,
-]: CarRow) {
+export function carOf(
+  [
+    [year, make, model, seats, fuel, transmission, plate],
+    [body, paint, backdrop],
+    [address, lat, lng],
+    [host, booking, accessMethod, ruleSet],
+    [priceHour, priceDay, delivery],
+    description,
+  ]: CarRow,
+  currency: string,
+) {
   return {
     host,
     /** With an angle, the argument of `drawCar`. */
@@ -113,13 +115,19 @@ export function carOf([
       lng,
       description,
       houseRules: rules[ruleSet],
+      currency,
       priceHour,
       priceDay,
+      minHours: body === 'exotic' ? 3 : 1,
       instantBook: booking === 'instant',
       deliveryEnabled: delivery !== undefined,
       deliveryRadiusKm: delivery?.km ?? 0,
       deliveryFee: delivery?.fee ?? 0,
       accessMethod,
-    },
+      lockboxCode:
+        accessMethod === 'lockbox' ? String(1000 + backdrop * 7) : null,
+      weeklyUse: [],
+      turnaroundMinutes: 0,
+    } satisfies Omit<ListingTerms, 'photoUrls'>,
   };
 }

@@ -1,19 +1,10 @@
-import type { Point } from '@domain/geo';
-import { carOf, type DemoCar } from './carRow';
+import { carOf } from './carRow';
 import { london } from './london';
 import { paris } from './paris';
 import { sanFrancisco } from './sanFrancisco';
 import { tokyo } from './tokyo';
 
-export type DemoCity = Point & {
-  name: string;
-  country: string;
-  currency: string;
-  timezone: string;
-  cars: DemoCar[];
-};
-
-export const cities: DemoCity[] = [
+export const cities = [
   {
     name: 'San Francisco',
     country: 'US',
@@ -21,7 +12,7 @@ export const cities: DemoCity[] = [
     timezone: 'America/Los_Angeles',
     lat: 37.7749,
     lng: -122.4194,
-    cars: sanFrancisco.map(carOf),
+    rows: sanFrancisco,
   },
   {
     name: 'Paris',
@@ -30,7 +21,7 @@ export const cities: DemoCity[] = [
     timezone: 'Europe/Paris',
     lat: 48.8566,
     lng: 2.3522,
-    cars: paris.map(carOf),
+    rows: paris,
   },
   {
     name: 'London',
@@ -39,7 +30,7 @@ export const cities: DemoCity[] = [
     timezone: 'Europe/London',
     lat: 51.5074,
     lng: -0.1278,
-    cars: london.map(carOf),
+    rows: london,
   },
   {
     name: 'Tokyo',
@@ -48,6 +39,10 @@ export const cities: DemoCity[] = [
     timezone: 'Asia/Tokyo',
     lat: 35.6895,
     lng: 139.6917,
-    cars: tokyo.map(carOf),
+    rows: tokyo,
   },
 ];
+
+export const demoCars = cities.flatMap(({ rows, currency }) =>
+  rows.map(row => carOf(row, currency)),
+);

@@ -47,4 +47,29 @@ export const renters = {
   samir: person('Samir Qureshi', 'samir.qureshi', '+442079460136', 'GB', 'QURES911052S99LM', 15),
   leila: person('Leila Hartley', 'leila.hartley', '+442079460137', 'GB', 'HARTL954186L99DW', 4),
   yuna: person('Yuna Shimizu', 'yuna.shimizu', '+18085550138', 'JP', '301783046920', 14),
+  ben: person('Ben Kowalski', 'ben.kowalski', '+14155550139', 'US', 'B4470918', 5),
 };
+
+/** Their licences wait at the desk. */
+// prettier-ignore
+export const newcomers = {
+  felix: person('Felix Brandt', 'felix.brandt', '+14155550141', 'US', 'F6203817', 11),
+  rosa: person('Rosa Villanueva', 'rosa.villanueva', '+14155550142', 'US', 'V3918264', 8),
+};
+
+// prettier-ignore
+export const people = {
+  ...hosts,
+  ...renters,
+  ...newcomers,
+  sam: person('Sam Okafor', 'sam.okafor', '+14155550151', 'US', 'K7740215', 16),
+};
+
+export type PersonKey = keyof typeof people;
+
+/** The dev panel's accounts. A demo person's key is also their user id. */
+export const demoAccounts = {
+  renter: 'nora',
+  host: 'maya',
+  support: 'sam',
+} as const;

@@ -26,3 +26,11 @@ export const reviews: { stars: number; comment: string }[] = [
   { stars: 4, comment: 'Everything worked as described. Would rent again.' },
   { stars: 5, comment: 'Friendly, flexible and fast to answer. Highly recommended.' },
 ];
+
+export const wordsForRenters = [
+  'Back on time and as clean as it left. Welcome any time.',
+  'Easy to deal with, and kept me posted all the way.',
+  'Treated the car like their own.',
+  'Parked it exactly where I asked. Thank you!',
+  'A careful driver and a pleasure to host.',
+];

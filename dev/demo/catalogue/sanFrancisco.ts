@@ -167,7 +167,7 @@ export const sanFrancisco: CarRow[] = [
   [
     [2021, 'Honda', 'Odyssey', 8, 'petrol', 'auto', '8YDY213'], ['van', 'wine', 315],
     ['1100 Taraval St, San Francisco', 37.7431, -122.4779],
-    ['maya', 'instant', 'lockbox', 'pets'], [1400, 7600],
+    ['maya', 'request', 'lockbox', 'pets'], [1400, 7600],
     'Our family van, with a rear screen for the kids and space for everyone’s luggage.',
   ],
   [

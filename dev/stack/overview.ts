@@ -1,0 +1,68 @@
+import { maxBy, pick } from 'es-toolkit';
+import { carName } from '@domain/format';
+import { query } from '@domain/queries/query';
+import { tripsRentedBy } from '@domain/queries/support';
+import {
+  activeTripsOfHost,
+  activeTripsOfRenter,
+  upcomingTripsOfHost,
+  upcomingTripsOfRenter,
+} from '@domain/queries/trips';
+import { demoAccounts } from '../demo/catalogue/people';
+import type { World } from '../world/world';
+
+const MOST_TRIPS = 5;
+const MOST_LETTERS = 30;
+const MOST_ROWS = 100;
+
+export type Overview = Awaited<ReturnType<typeof overviewOf>>;
+
+async function nextTripsOf({ db }: World, userId: string) {
+  const lists = await Promise.all(
+    [
+      activeTripsOfRenter,
+      activeTripsOfHost,
+      upcomingTripsOfRenter,
+      upcomingTripsOfHost,
+    ].map(trips => db.list(trips(userId, MOST_TRIPS))),
+  );
+  return lists
+    .flat()
+    .sort((a, b) => a.start - b.start)
+    .slice(0, MOST_TRIPS)
+    .map(trip => ({
+      ...pick(trip, ['id', 'status', 'start', 'end']),
+      carName: carName(trip.car),
+    }));
+}
+
+/** All that the dev panel shows while that user, or nobody, is signed in. */
+export async function overviewOf(world: World, userId: string | null) {
+  const [{ switches, mailbox }, users, rented, trips] = await Promise.all([
+    world.observe(),
+    world.db.list(
+      query('users', { orderBy: [['displayName', 'asc']], limit: MOST_ROWS }),
+    ),
+    world.db.list(tripsRentedBy(demoAccounts.renter, MOST_ROWS)),
+    userId ? nextTripsOf(world, userId) : [],
+  ]);
+  const latest = maxBy(
+    rented,
+    trip => trip.completedAt ?? trip.checkIn?.at ?? trip.createdAt,
+  );
+  return {
+    now: world.now(),
+    switches,
+    mailbox: mailbox
+      .map((letter, id) => ({ ...letter, id }))
+      .slice(-MOST_LETTERS)
+      .reverse(),
+    accounts: users.map(user => ({
+      ...pick(user, ['id', 'avatarUrl', 'isHost', 'isSupport']),
+      name: user.displayName || user.email || user.id,
+      hasPendingLicence: user.licence?.status === 'pending',
+    })),
+    rentersHostId: latest?.hostId,
+    trips,
+  };
+}
