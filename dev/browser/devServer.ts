@@ -10,3 +10,7 @@ export function onServerChange(what: 'code' | 'clock', listener: () => void) {
   changes().addEventListener('message', filter);
   return () => changes().removeEventListener('message', filter);
 }
+
+/** Gives the id of the stack's run, each time the page connects to it. */
+export const onConnection = (listener: (runId: string) => void) =>
+  changes().addEventListener('run', ({ data }) => listener(data));

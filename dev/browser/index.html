@@ -41,6 +41,12 @@
         flex-direction: column;
         overflow: hidden;
       }
+      #root:empty::after {
+        content: 'Kerbkey is starting…';
+        margin: auto;
+        color: #5f6775;
+        font: 14px sans-serif;
+      }
       /* On a phone, a multiline field grows with its text. */
       textarea {
         field-sizing: content;

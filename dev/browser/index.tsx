@@ -1,23 +1,33 @@
 import { createRoot } from 'react-dom/client';
+import { followAccountSwitches } from './accountSwitch';
 import { onServerChange } from './devServer';
+import { forgetEarlierRuns } from './earlierRun';
 import { Workbench } from './panel/Workbench';
 import { phoneApp } from './phoneApp';
 
+const isFramed = window !== window.top;
 const isPanelPath = location.pathname === '/panel';
-const hasRoomForPanel = window === window.top && innerWidth >= 760;
+const hasRoomForPanel = !isFramed && innerWidth >= 760;
 
-onServerChange('code', () => location.reload());
+function reload() {
+  // So that the framed app comes back on the screen that it was on.
+  history.replaceState(history.state, '', frames[0]?.location.href);
+  location.reload();
+}
 
 // A wide window frames this same page at phone size, with the panel beside it.
 async function draw() {
   const root = createRoot(document.getElementById('root')!);
-  root.render(
-    isPanelPath || hasRoomForPanel ? (
-      <Workbench withPhone={!isPanelPath} />
-    ) : (
-      await phoneApp()
-    ),
-  );
+  if (!isFramed) {
+    await forgetEarlierRuns();
+    onServerChange('code', reload);
+  }
+  if (isPanelPath || hasRoomForPanel) {
+    root.render(<Workbench withPhone={!isPanelPath} />);
+  } else {
+    followAccountSwitches();
+    root.render(await phoneApp());
+  }
 }
 
 void draw();

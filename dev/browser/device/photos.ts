@@ -3,16 +3,23 @@ import { angles } from '@domain/records/trips';
 import { fromUint8Array } from 'js-base64';
 import type { Device } from '@/device/device';
 import { drawCar } from '../../art/car';
+import { nth } from '../../art/chance';
 import { drawLicence } from '../../art/licence';
 import { drawPortrait } from '../../art/portrait';
+import type { CarArt } from '../../world/cars';
+import { control } from '../devServer';
 import { phone } from './phone';
 
-const shotsTaken: Partial<Record<PhotoPurpose, number>> = {};
+const shotsTaken = new Map<string, number>();
+
+/** The id of the trip or listing that is on screen, from the page's address. */
+const idOnScreen = () =>
+  new URLSearchParams(location.search).get('bookingId') ??
+  location.pathname.split('/')[2] ??
+  null;
 
 /** The pretend camera sees what it is asked for, and walks round a car. */
-function view(purpose: PhotoPurpose) {
-  const shot = shotsTaken[purpose] ?? 0;
-  shotsTaken[purpose] = shot + 1;
+async function view(purpose: PhotoPurpose) {
   if (purpose === 'avatar') {
     return drawPortrait(Date.now());
   }
@@ -24,14 +31,13 @@ function view(purpose: PhotoPurpose) {
       expiry: '2039-12-31',
     });
   }
-  const angle =
-    angles[(shot + (purpose === 'listing' ? 2 : 0)) % angles.length]!;
-  return drawCar({
-    body: 'truck',
-    colour: '#1F4E8C',
-    angle,
-    backdrop: purpose === 'checkout' ? 3 : 1,
-  });
+  const id = idOnScreen();
+  const art = await control<CarArt>('camera-subject', { id });
+  const walk = [purpose, id, art.backdrop].join();
+  // A listing leads with the car's side.
+  const shot = shotsTaken.get(walk) ?? (purpose === 'listing' ? 2 : 0);
+  shotsTaken.set(walk, shot + 1);
+  return drawCar({ ...art, angle: nth(angles, shot) });
 }
 
 async function shoot(svg: string) {
@@ -65,7 +71,7 @@ export const photos: Device['photos'] = {
     }
     const files =
       source === 'camera'
-        ? [await shoot(view(purpose))]
+        ? [await shoot(await view(purpose))]
         : await chooseFiles(most);
     return Promise.all(
       files.map(async file => ({ source, uri: await keep(file) })),

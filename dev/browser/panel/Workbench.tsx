@@ -1,7 +1,18 @@
+import { Panel } from './Panel';
+import './workbench.css';
+import './controls.css';
+import './sections.css';
+
 export function Workbench({ withPhone }: { withPhone: boolean }) {
   return (
-    withPhone && (
-      <iframe title="Kerbkey" src={location.href} width={390} height={844} />
-    )
+    <div className="workbench">
+      <link rel="stylesheet" href="/page/app.css" precedence="default" />
+      {withPhone && (
+        <div className="phone">
+          <iframe title="Kerbkey" src={location.href} />
+        </div>
+      )}
+      <Panel />
+    </div>
   );
 }

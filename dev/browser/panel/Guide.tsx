@@ -1,0 +1,27 @@
+export function Guide({ hasDemoData }: { hasDemoData: boolean }) {
+  return (
+    <section className="guide">
+      <h2>Try a whole trip</h2>
+      <ol>
+        {hasDemoData ? (
+          <li>
+            Sign in as the <b>Renter</b>, pick a car and pay.
+          </li>
+        ) : (
+          <li>Sign up and list a car; book it as someone else.</li>
+        )}
+        <li>
+          Under Clock, press <b>To check-in</b> beside that car.
+        </li>
+        <li>Check in: take four photos, and the car unlocks.</li>
+        <li>
+          Press <b>To end</b>, then check out and leave a review.
+        </li>
+        <li>
+          Sign in as {hasDemoData ? <b>Renter’s host</b> : 'the host'} to see
+          the photos.
+        </li>
+      </ol>
+    </section>
+  );
+}
