@@ -169,7 +169,9 @@ export const movesBeforeTrip = {
     to: 'cancelled',
     change: ({ now }) => stop(now, 'noShow'),
     escalate: situation =>
-      situation.booking.unlockFailures > 0 || freeExitReason(situation)
+      situation.booking.unlockFailures > 0 ||
+      situation.renterSuspended ||
+      freeExitReason(situation)
         ? 'noShow'
         : null,
     tell: { renter: 'noShow', host: 'renterNoShow' },

@@ -18,6 +18,8 @@ export type Situation = {
   licence: Licence | null;
   /** The car's `dueBack`. */
   carDueBack: number | null;
+  /** Only timers ask, so the app need not say. */
+  renterSuspended?: boolean;
 };
 
 /** One row of the booking state table. */

@@ -133,6 +133,18 @@ test.each([
   },
 );
 
+test('support decides on a trip that a suspension kept from starting', async () => {
+  const { renter, booking } = await world.trip('confirmed');
+  await desk('suspendUser', { userId: renter.id });
+  await world.passTo(booking.end);
+  expect(await world.all('cases')).toMatchObject([
+    { kind: 'noShow', status: 'open' },
+  ]);
+  expect(await desk('refund', { bookingId: booking.id, amount: 5500 })).toBe(
+    'accepted',
+  );
+});
+
 test('a sealed review cannot be made public from the desk', async () => {
   const { renter, booking } = await world.trip('completed');
   const { id: reviewId } = await world.review(renter, booking, 2);

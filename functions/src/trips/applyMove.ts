@@ -38,6 +38,7 @@ export async function situationOf(
     now: work.now,
     licence: renter?.licence ?? null,
     carDueBack: car?.dueBack ?? null,
+    renterSuspended: renter?.suspended,
   };
 }
 
