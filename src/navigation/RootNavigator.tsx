@@ -18,7 +18,6 @@ import { useBackend } from '@/providers/outside';
 import { UploadWorker } from '@/providers/UploadWorker';
 import { endSession } from '@/services/session.service';
 import { useAppSelector } from '@/store/hooks';
-import { useHeldLinks } from './heldLink';
 import { MemberNavigator } from './MemberNavigator';
 import { StackNavigator } from './StackNavigator';
 
@@ -47,7 +46,6 @@ export function RootNavigator() {
   const welcomed = useAppSelector(state => state.preferences.welcomed);
   const me = useRecord('users', userId, { keep: true });
   const isOutdated = useIsOutdated();
-  useHeldLinks();
 
   const isDeleted = !!userId && me.data === null;
   useEffect(() => {
