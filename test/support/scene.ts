@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import { findFlaws } from './flaws';
 import { expect, test } from './journey';
 
 // A theme changes colours alone, so the second pass checks those.
@@ -23,23 +24,35 @@ async function picturesArrived(page) {
   await settle(page);
 }
 
+const phones = {
+  light: { width: 390, height: 844, colorScheme: 'light', textSize: 1 },
+  dark: { width: 430, height: 932, colorScheme: 'dark', textSize: 1 },
+  small: { width: 320, height: 568, colorScheme: 'light', textSize: 1.25 },
+};
+
+// A browser has no setting for larger text, so each outermost text is zoomed.
+const TEXT = '[style*="Inter-"]';
+
 async function photograph(page, name, { tall }) {
   const usual = page.viewportSize();
-  const sizes = {
-    light: { width: usual.width, height: tall ?? usual.height },
-    dark: { width: 430, height: tall ?? 932 },
-    small: { width: 320, height: tall ?? 568 },
-  };
-  for (const [variant, size] of Object.entries(sizes)) {
-    await page.emulateMedia({
-      colorScheme: variant === 'dark' ? 'dark' : 'light',
+  for (const [variant, phone] of Object.entries(phones)) {
+    await page.emulateMedia({ colorScheme: phone.colorScheme });
+    await page.setViewportSize({
+      width: phone.width,
+      height: tall ?? phone.height,
     });
-    await page.setViewportSize(size);
+    const style = await page.addStyleTag({
+      content: `${TEXT}:not(${TEXT} *) { zoom: ${phone.textSize} }`,
+    });
     await settle(page);
     // A list lays itself out twice, and only then asks for its pictures.
     await page.waitForTimeout(300);
     await picturesArrived(page);
     await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
+    expect
+      .soft(await page.evaluate(findFlaws), `${name}, ${variant}`)
+      .toEqual([]);
+    await style.evaluate(tag => tag.remove());
   }
   await page.setViewportSize(usual);
 }
@@ -63,6 +76,7 @@ async function audit(page, name) {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(axe.source);
   }
+  await expect.poll(() => page.evaluate(findFlaws), name).toEqual([]);
   for (const [colorScheme, options] of Object.entries(audits)) {
     await page.emulateMedia({ colorScheme });
     // Polled, because something caught while it fades has no contrast yet.

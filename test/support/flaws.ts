@@ -1,0 +1,40 @@
+/**
+ * Runs in the page. Finds what axe-core does not look for: raw keys, targets
+ * too small for a thumb, and text pushed off the side of the screen.
+ */
+export function findFlaws() {
+  const onShow = selector =>
+    [...document.querySelectorAll(selector)].filter(
+      each => each.checkVisibility() && !each.closest('[aria-hidden="true"]'),
+    );
+  const nameOf = each => (each.ariaLabel ?? each.textContent).slice(0, 60);
+  const slides = each =>
+    each &&
+    (/auto|scroll/.test(getComputedStyle(each).overflowX) ||
+      slides(each.parentElement));
+  const texts = onShow('[dir="auto"][style*="Inter-"]');
+
+  const raw = /{{|\bundefined\b|\bNaN\b|\[object|^[a-z]\w+([.:]\w+)+$/;
+  const isOffScreen = each => {
+    const { left, right } = each.getBoundingClientRect();
+    return (
+      (left < -1 || right > innerWidth + 1) &&
+      !slides(each) &&
+      !each.closest('[role="group"]:has(canvas)')
+    );
+  };
+  const isSmall = each => each.getBoundingClientRect().height < 43.5;
+  const controls = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'].map(
+    role => `[role="${role}"]`,
+  );
+
+  return [
+    ...texts
+      .filter(each => raw.test(each.textContent))
+      .map(each => `raw text: ${nameOf(each)}`),
+    ...texts.filter(isOffScreen).map(each => `off the screen: ${nameOf(each)}`),
+    ...onShow(controls.join())
+      .filter(isSmall)
+      .map(each => `small target: ${nameOf(each)}`),
+  ];
+}
