@@ -22,14 +22,18 @@ async function openCase(
   fields: Pick<SupportCase, 'kind' | 'bookingId' | 'report' | 'text'>,
 ) {
   await spendRate(work, 'report', user.id);
+  // Only their own: masking another's would confirm a guess at them.
+  const text = await withoutDetails(work, fields.text, [user.id]);
   work.set(
     'cases',
-    newCase({ ...fields, id: caseId, userId: user.id, createdAt: work.now }),
+    newCase({
+      ...fields,
+      text,
+      id: caseId,
+      userId: user.id,
+      createdAt: work.now,
+    }),
   );
-  const { partyIds } = await findCase(work, { caseId });
-  work.update('cases', caseId, {
-    text: await withoutDetails(work, fields.text, partyIds),
-  });
   return { caseId };
 }
 
