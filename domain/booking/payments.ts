@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { clamp, partition, sumBy } from 'es-toolkit';
 import type { Payment, PaymentStep } from '../records/payments';
 import type { Booking } from '../records/trips';
 
@@ -12,26 +12,30 @@ export const returnAll = ({ payments }: WithPayments) =>
   payments.map(payment => ({ ...payment, keep: 0, hostKeeps: 0 }));
 
 /**
- * Gives `amount` back, newest payment first. The host's part of each payment
- * falls in proportion, rounded down.
+ * Gives `amount` back, newest payment first, but a paid claim last: that money
+ * is the host's alone. Their part of each falls in proportion, rounded down.
  */
 export function returnAmount({ payments }: WithPayments, amount: number) {
-  let left = amount;
-  return [...payments]
-    .reverse()
-    .map(payment => {
-      const back = Math.min(left, payment.keep);
-      left -= back;
-      if (back === 0) {
-        return payment;
-      }
-      const keep = payment.keep - back;
-      // The product can pass 2^53 in currencies with large nominal prices.
-      const share =
-        (BigInt(payment.hostKeeps) * BigInt(keep)) / BigInt(payment.keep);
-      return { ...payment, keep, hostKeeps: Number(share) };
-    })
-    .reverse();
+  const order = partition(
+    [...payments].reverse(),
+    payment => payment.purpose !== 'claim',
+  ).flat();
+  return payments.map(payment => {
+    const earlier = order.slice(0, order.indexOf(payment));
+    const back = clamp(
+      amount - amountKept({ payments: earlier }),
+      0,
+      payment.keep,
+    );
+    if (back === 0) {
+      return payment;
+    }
+    const keep = payment.keep - back;
+    // The product can pass 2^53 in currencies with large nominal prices.
+    const share =
+      (BigInt(payment.hostKeeps) * BigInt(keep)) / BigInt(payment.keep);
+    return { ...payment, keep, hostKeeps: Number(share) };
+  });
 }
 
 /** Halves the sums, not each payment, so that only one unit is ever odd. */

@@ -115,3 +115,16 @@ test('after any run of refunds the steps add up to what is kept, each under its 
     { seed: 2, numRuns: 1000 },
   );
 });
+
+test('a goodwill refund reaches a paid claim only once the trip is all given back', () => {
+  const payments = [
+    held(5500, 4250),
+    { ...held(3000, 3000), purpose: 'claim' },
+  ];
+  const kept = amount =>
+    returnAmount({ payments }, amount).map(each => each.keep);
+  expect([kept(1000), kept(6000)]).toEqual([
+    [4500, 3000],
+    [0, 2500],
+  ]);
+});
