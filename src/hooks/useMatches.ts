@@ -6,7 +6,7 @@ import { PAGE_SIZE } from '@domain/search/findCars';
 import { sureMatches } from '@domain/search/progress';
 import type { Wish } from '@domain/search/wish';
 import { MINUTE, SECOND } from '@domain/time';
-import { useCarsInfiniteQuery } from '@/store/carSearch';
+import { carSearch } from '@/store/carSearch';
 import { useAppSelector } from '@/store/hooks';
 import { useLoadable } from './loadable';
 
@@ -15,9 +15,12 @@ const RETRY_AFTER = 3 * SECOND;
 
 /** The nearest cars that answer a wish, `count` or more at a time. */
 export function useMatches(wish: Wish | null, count = PAGE_SIZE) {
-  const search = useCarsInfiniteQuery(wish ? { wish, count } : skipToken, {
-    refetchOnReconnect: true,
-  });
+  const search = carSearch.useCarsInfiniteQuery(
+    wish ? { wish, count } : skipToken,
+    {
+      refetchOnReconnect: true,
+    },
+  );
   const { currentData, isFetching, startedTimeStamp = Infinity } = search;
   const [progress, earlier] = [...(currentData?.pages ?? [])].reverse();
   const found = useLoadable(

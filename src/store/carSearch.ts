@@ -10,7 +10,7 @@ import type { State } from './store';
 /** Each page holds those before it, so only the last is ever drawn. */
 type Page = Progress & { now: number };
 
-export const { useCarsInfiniteQuery } = api.injectEndpoints({
+export const carSearch = api.injectEndpoints({
   endpoints: build => ({
     cars: build.infiniteQuery<Page, { wish: Wish; count: number }, Page | null>(
       {
