@@ -119,6 +119,11 @@ export const copyOfForm = (form: ListingForm): ListingForm => ({
 /** What a draft must keep. Amounts and their currency only ever go together. */
 export function changesIn(form: ListingForm, start: ListingForm) {
   const changes = pickBy(form, (value, name) => !isEqual(value, start[name]));
+  // The code stays off the phone's disk. Left blank, it is asked for again,
+  // where leaving it out would publish the old one unnoticed.
+  if (changes.lockboxCode) {
+    changes.lockboxCode = '';
+  }
   const moneyNames = [...amountNames, 'currency'] as const;
   return moneyNames.some(name => name in changes)
     ? { ...changes, ...pick(form, moneyNames) }

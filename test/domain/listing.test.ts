@@ -123,6 +123,13 @@ test('a drafted price keeps its currency if the listing changes meanwhile', () =
   expect(changesIn(formOf(), formOf())).toEqual({});
 });
 
+test('a draft keeps that the lockbox code changed, but not the code', () => {
+  const start = { ...formOf(), lockboxCode: '4821' };
+  expect(changesIn({ ...start, lockboxCode: '7734' }, start)).toEqual({
+    lockboxCode: '',
+  });
+});
+
 test('there is a break-even exactly when the daily price can apply', () => {
   const price = fc.integer({ min: 1, max: 200 });
   fc.assert(

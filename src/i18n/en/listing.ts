@@ -142,7 +142,8 @@ export const listing = {
     hints: {
       pairingCode: 'The code that the car’s device shows.',
       paired: 'A device is paired. Enter a code only to replace it.',
-      lockboxCode: 'A renter sees it only while their trip is active.',
+      lockboxCode:
+        'A renter sees it only while their trip is active. A draft does not keep it.',
     },
   },
   about: {

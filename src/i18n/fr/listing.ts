@@ -152,7 +152,8 @@ export const listing = {
       pairingCode: 'Le code affiché par le boîtier de la voiture.',
       paired:
         'Un boîtier est associé. Ne saisissez un code que pour le remplacer.',
-      lockboxCode: 'Le locataire ne le voit que pendant son trajet.',
+      lockboxCode:
+        'Le locataire ne le voit que pendant son trajet. Un brouillon ne le garde pas.',
     },
   },
   about: {
