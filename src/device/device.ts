@@ -97,6 +97,8 @@ export type Device = {
     start(): Promise<PlatformCredential | null>;
     forget(): Promise<void>;
   };
+  /** Has the system's own dialogs, pickers and bars take the app's theme. */
+  setTheme(theme: 'system' | 'light' | 'dark'): void;
   shareFile(file: { name: string; type: string; text: string }): Promise<void>;
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;

@@ -35,6 +35,15 @@ test('the camera on Android needs no permission', async () => {
   expect(request).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['avatar', 'front'],
+  ['checkin', 'back'],
+])('a photo for %s opens the %s camera', async (purpose, cameraType) => {
+  launchCamera.mockResolvedValue({ didCancel: true });
+  await photos.pick('camera', 1, purpose);
+  expect(launchCamera.mock.lastCall).toMatchObject([{ cameraType }]);
+});
+
 test('the library gives no more than was asked, and no photo without a file', async () => {
   launchImageLibrary.mockResolvedValue({
     assets: [{ uri: 'a' }, {}, { uri: 'b' }, { uri: 'c' }],

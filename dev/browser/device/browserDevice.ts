@@ -46,6 +46,7 @@ export const browserDevice: Device = {
     },
   },
   platformSignIn,
+  setTheme() {},
   async shareFile({ name, type, text }) {
     const href = URL.createObjectURL(new Blob([text], { type }));
     Object.assign(document.createElement('a'), {

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { Point } from '@domain/geo';
 import { lineField } from '@domain/schemas/fields';
 import type { MapProps } from '@/device/device';
@@ -14,7 +15,6 @@ import { Callout } from '../Callout/Callout';
 import { FieldFrame } from '../Field/FieldFrame';
 import { FormTextField } from '../Field/TextField';
 import { PlacePin } from '../MapPin/PlacePin';
-import { ConfirmSheet } from '../Sheet/ConfirmSheet';
 import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
 import { LocateButton } from './LocateButton';
@@ -50,34 +50,58 @@ export function AddressSheet(props: Props) {
 
   const unpinned = formState.isSubmitted ? t('address.pinNeeded') : null;
   const problem = pin ? problemAt?.(pin) : unpinned;
-  useAnnouncement(problem);
+  useAnnouncement(leaving ? t('common:leave.title') : problem);
   const confirm = handleSubmit(({ address }) => {
     if (pin && !problem) {
       onDone({ address, lat: pin.lat, lng: pin.lng });
     }
   });
 
+  const footer = (
+    <>
+      {!!problem && (
+        <Callout tone="stopped" icon="alert-circle-outline" text={problem} />
+      )}
+      <Button
+        label={t('address.confirm')}
+        disabled={!!pin && !!problem}
+        onPress={confirm}
+      />
+    </>
+  );
+  // Not a second sheet: iOS can leave one up for good when two close together.
+  const leaveQuestion = (
+    <>
+      <Callout
+        tone="waiting"
+        title={t('common:leave.title')}
+        text={t('common:leave.body')}
+      />
+      <Button
+        kind="danger"
+        label={t('common:leave.confirm')}
+        onPress={onClose}
+      />
+      <Button
+        kind="quiet"
+        small
+        label={t('common:leave.stay')}
+        onPress={() => setLeaving(false)}
+      />
+    </>
+  );
+
+  function askToLeave() {
+    Keyboard.dismiss();
+    setLeaving(true);
+  }
+
   return (
     <Sheet
       tall
       title={title}
-      onClose={formState.isDirty ? () => setLeaving(true) : onClose}
-      footer={
-        <>
-          {!!problem && (
-            <Callout
-              tone="stopped"
-              icon="alert-circle-outline"
-              text={problem}
-            />
-          )}
-          <Button
-            label={t('address.confirm')}
-            disabled={!!pin && !!problem}
-            onPress={confirm}
-          />
-        </>
-      }
+      onClose={formState.isDirty ? askToLeave : onClose}
+      footer={leaving ? leaveQuestion : footer}
     >
       <FormTextField
         control={control}
@@ -114,19 +138,6 @@ export function AddressSheet(props: Props) {
           <LocateButton onLocated={map.jumpTo} />
         </PlaceFinder>
       </FieldFrame>
-      {leaving && (
-        <ConfirmSheet
-          title={t('common:leave.title')}
-          text={t('common:leave.body')}
-          confirm={{
-            kind: 'danger',
-            label: t('common:leave.confirm'),
-            onPress: onClose,
-          }}
-          dismissLabel={t('common:leave.stay')}
-          onClose={() => setLeaving(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -33,7 +33,7 @@ export function MarkEntry({ mark, zone, renderPhoto, children }: Props) {
             {caption}
           </Text>
         </Column>
-        {mark.photoUrl && (
+        {!!mark.photoUrl && (
           <ShotTile
             shot={{ label, caption, draw: renderPhoto }}
             style={styles.photo}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, View } from 'react-native';
@@ -28,6 +29,7 @@ export function ShotViewer({ shots, first, onClose }: Props) {
   const shown = shots.find(shot => shot.label === label) ?? first;
   return (
     <Modal
+      visible={useIsFocused()}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}

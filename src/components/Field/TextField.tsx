@@ -10,6 +10,7 @@ import { fonts, sizes } from '@/theme/metrics';
 import { themedStyles, usePalette, useScheme } from '@/theme/theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { FieldFrame, useFieldBox, type FieldFrameProps } from './FieldFrame';
+import { useAboveKeyboard } from './FormScroll';
 
 type InputProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -36,8 +37,12 @@ export function TextBox({
   const box = useFieldBox();
   const styles = useStyles();
   const palette = usePalette();
+  // iOS scrolls to a one-line field by itself, but not to a taller one.
+  const frame = useAboveKeyboard(focused && !!rest.multiline);
   return (
     <View
+      ref={frame}
+      collapsable={false}
       style={[box.box, focused && !wrong && box.focused, wrong && box.wrong]}
     >
       {icon && <Icon name={icon} size={18} colour="muted" />}

@@ -3,15 +3,16 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StatusBar,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useOnline } from '@/store/hooks';
 import { sizes } from '@/theme/metrics';
 import { themedStyles, useScheme } from '@/theme/theme';
 import { IconButton, type IconButtonProps } from '../Button/IconButton';
+import { FormScroll } from '../Field/FormScroll';
 import { Icon } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
@@ -102,14 +103,10 @@ export function PageBody({
   return bare ? (
     <View style={styles.fill}>{children}</View>
   ) : (
-    <ScrollView
+    <FormScroll
       ref={scrollRef}
       tabIndex={0}
-      scrollEventThrottle={32}
-      onScroll={
-        onScroll && (event => onScroll(event.nativeEvent.contentOffset.y))
-      }
-      keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       style={styles.fill}
       contentContainerStyle={styles.scrolled}
     >
@@ -117,7 +114,7 @@ export function PageBody({
       <Column gap={20} style={[styles.content, { paddingBottom }]}>
         {children}
       </Column>
-    </ScrollView>
+    </FormScroll>
   );
 }
 

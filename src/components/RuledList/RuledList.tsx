@@ -41,6 +41,8 @@ export function RuledList<Item extends { id: string }>({
             ListHeaderComponent={header}
             ListFooterComponent={list.loadingMore ? Spinner : null}
             onEndReached={list.loadMore}
+            // A row's sheet would otherwise lose its first tap to the keyboard.
+            keyboardShouldPersistTaps="handled"
             // Holding the position would put a new first row out of sight.
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{

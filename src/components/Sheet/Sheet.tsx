@@ -1,16 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { IconButton } from '../Button/IconButton';
+import { FormScroll } from '../Field/FormScroll';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 
@@ -35,6 +32,8 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
 
   return (
     <Modal
+      // A link or a notification may open another screen, which it would cover.
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -64,12 +63,9 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
+          <FormScroll contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </FormScroll>
           {footer && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
       </KeyboardAvoidingView>

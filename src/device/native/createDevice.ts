@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import type { Device } from '../device';
 import { clock } from './clock';
 import { startCrashReports } from './crashReports';
@@ -32,6 +32,8 @@ export function createDevice(keys: DeviceKeys): Device {
     TimePicker,
     notifications: createNotifications(),
     platformSignIn: createPlatformSignIn(keys.googleClientId),
+    setTheme: theme =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     shareFile,
     openUrl: url => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),

@@ -25,12 +25,13 @@ const cameraDenied = async () =>
   (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked';
 
 export const photos: Device['photos'] = {
-  async pick(source, most) {
+  async pick(source, most, purpose) {
     if (source === 'camera' && (await cameraDenied())) {
       return { problem: 'denied' };
     }
+    const cameraType = purpose === 'avatar' ? 'front' : 'back';
     const { errorCode, assets = [] } = await (source === 'camera'
-      ? launchCamera(uploadSized)
+      ? launchCamera({ ...uploadSized, cameraType })
       : launchImageLibrary({ ...uploadSized, selectionLimit: most }));
     if (errorCode) {
       return { problem: errorCode === 'permission' ? 'denied' : 'unavailable' };

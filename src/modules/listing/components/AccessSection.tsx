@@ -41,7 +41,6 @@ export function AccessSection() {
         name={code}
         label={t(`access.${code}`)}
         hint={t(`access.hints.${hint}`)}
-        inputMode={method === 'connected' ? 'numeric' : 'text'}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -90,6 +90,8 @@ export function ResultList({ results, instead, onPull, children }: Props) {
       }
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
+      // The filter sheet would otherwise lose its first tap to the keyboard.
+      keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1.5}
       onEndReached={() => {
         if (growsAtEnd && results.lastPageWasFull && !refusal) {
