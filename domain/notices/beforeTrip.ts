@@ -10,7 +10,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'Votre trajet est confirmé',
-      '{{car}} vous attend le {{time}}, pour {{amount}}. L’état des lieux ouvre 30 minutes avant.',
+      '{{car}} vous attend le {{time}}, pour {{amount}}. L’état des lieux de départ ouvre 30 minutes avant.',
     ],
   },
   carBooked: {
@@ -52,7 +52,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'Votre demande est refusée',
-      'Vous ne payez rien pour {{car}} : l’empreinte de {{amount}} va être levée. {{note}}',
+      'Vous ne payez rien pour {{car}} : l’empreinte de {{amount}} va être levée. {{note}}',
     ],
   },
   requestLapsed: {
@@ -64,7 +64,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'L’hôte n’a pas répondu',
-      'Vous ne payez rien pour {{car}} : l’empreinte de {{amount}} va être levée.',
+      'Vous ne payez rien pour {{car}} : l’empreinte de {{amount}} va être levée.',
     ],
   },
   requestMissed: {
@@ -119,7 +119,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'Votre hôte a annulé',
-      'Vous récupérez la totalité, {{amount}}, pour {{car}}. Ouvrez le trajet pour voir les voitures libres aux mêmes horaires. Son motif : {{note}}',
+      'Vous récupérez la totalité, {{amount}}, pour {{car}}. Ouvrez le trajet pour voir les voitures libres aux mêmes horaires. Son motif : {{note}}',
     ],
   },
   supportCancelled: {
@@ -131,7 +131,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'L’assistance a annulé un trajet',
-      'Le trajet en {{car}} du {{time}} est annulé et le locataire récupère {{amount}}. Motif : {{note}}',
+      'Le trajet en {{car}} du {{time}} est annulé et le locataire récupère {{amount}}. Motif : {{note}}',
     ],
   },
   paymentFailed: {
@@ -143,7 +143,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'Un paiement a échoué',
-      'La banque a refusé le débit : le trajet en {{car}} du {{time}} est annulé. Rien n’a été payé.',
+      'La banque a refusé le débit : le trajet en {{car}} du {{time}} est annulé. Rien n’a été payé.',
     ],
   },
   checkInOpen: {
@@ -153,7 +153,7 @@ export const noticesBeforeTrip = {
       'Your trip in the {{car}} starts {{time}}. Check in when you reach the car.',
     ],
     fr: [
-      'L’état des lieux est ouvert',
+      'L’état des lieux de départ est ouvert',
       'Votre trajet en {{car}} commence le {{time}}. Faites l’état des lieux une fois devant la voiture.',
     ],
   },
@@ -202,7 +202,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'Votre trajet n’a pas pu commencer',
-      'Vous n’y êtes pour rien : vous récupérez la totalité, {{amount}}, pour {{car}}.',
+      'Vous n’y êtes pour rien : vous récupérez la totalité, {{amount}}, pour {{car}}.',
     ],
   },
   noShow: {
@@ -213,7 +213,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'Vous n’avez pas pris la voiture',
-      'Le trajet en {{car}} s’est terminé sans être utilisé : il n’est pas remboursé. En cas d’empêchement, contactez l’assistance depuis le trajet.',
+      'Le trajet en {{car}} s’est terminé sans être utilisé : il n’est pas remboursé. En cas d’empêchement, contactez l’assistance depuis le trajet.',
     ],
   },
   renterNoShow: {
@@ -224,7 +224,7 @@ export const noticesBeforeTrip = {
     ],
     fr: [
       'Le locataire ne s’est pas présenté',
-      'Le trajet de votre {{car}} du {{time}} n’a pas été utilisé. Vos gains sont maintenus, sauf si l’assistance constate que la voiture était inaccessible.',
+      'Le trajet de votre {{car}} du {{time}} n’a pas été utilisé. Vos revenus sont maintenus, sauf si l’assistance constate que la voiture était inaccessible.',
     ],
   },
   refundSent: {

@@ -32,7 +32,7 @@ export const claimsNotices = {
     ],
     fr: [
       'Le locataire conteste votre réclamation',
-      'L’assistance tranchera la réclamation de {{amount}} pour votre {{car}}. Sa réponse : {{note}}',
+      'L’assistance tranchera la réclamation de {{amount}} pour votre {{car}}. Sa réponse : {{note}}',
     ],
   },
   claimUnanswered: {
@@ -55,7 +55,7 @@ export const claimsNotices = {
     ],
     fr: [
       'L’assistance fixe une réclamation à {{amount}}',
-      'Le locataire de {{car}} paie ce montant. Motif : {{note}}',
+      'Le locataire de {{car}} paie ce montant. Motif : {{note}}',
     ],
   },
   claimRejected: {
@@ -66,7 +66,7 @@ export const claimsNotices = {
     ],
     fr: [
       'L’assistance rejette une réclamation',
-      'La réclamation de {{amount}} pour {{car}} est close, sans rien à payer. Motif : {{note}}',
+      'La réclamation de {{amount}} pour {{car}} est close, sans rien à payer. Motif : {{note}}',
     ],
   },
   claimWithdrawn: {
@@ -99,7 +99,7 @@ export const claimsNotices = {
     ],
     fr: [
       'L’assistance annule des frais de retard',
-      'Les {{amount}} pour le retard de {{car}} ne sont plus dus, et sont remboursés s’ils ont été payés. Motif : {{note}}',
+      'Les {{amount}} pour le retard de {{car}} ne sont plus dus, et sont remboursés s’ils ont été payés. Motif : {{note}}',
     ],
   },
   lateChargeDue: {
@@ -110,7 +110,7 @@ export const claimsNotices = {
     ],
     fr: [
       'Les frais de retard sont de {{amount}}',
-      '{{car}} a été rendue en retard : nous débitons votre carte. Si vous n’y êtes pour rien, demandez leur annulation à l’assistance.',
+      '{{car}} a été rendue en retard : nous débitons votre carte. Si vous n’y êtes pour rien, demandez leur annulation à l’assistance.',
     ],
   },
   claimCharged: {

@@ -15,7 +15,7 @@ export const hostingNotices = {
     ],
     fr: [
       'Un versement a échoué',
-      'La somme de {{amount}} vous reste acquise. Vérifiez vos coordonnées bancaires : nouvel essai le {{time}}.',
+      'La somme de {{amount}} vous reste acquise. Vérifiez vos coordonnées bancaires : nouvel essai le {{time}}.',
     ],
   },
   payoutAccountNeeded: {

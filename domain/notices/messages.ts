@@ -13,7 +13,7 @@ export const messagesNotices = {
       'You can review the trip in the {{car}} until {{time}}.',
     ],
     fr: [
-      'Comment ça s’est passé ?',
+      'Comment ça s’est passé ?',
       'Vous pouvez noter le trajet en {{car}} jusqu’au {{time}}.',
     ],
   },
@@ -25,7 +25,7 @@ export const messagesNotices = {
     ],
     fr: [
       'Un avis vous attend',
-      'Notez le trajet en {{car}} avant le {{time}} : vous pourrez aussitôt lire les deux avis.',
+      'Notez le trajet en {{car}} avant le {{time}} : vous pourrez aussitôt lire les deux avis.',
     ],
   },
   reviewPublished: {

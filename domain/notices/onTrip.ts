@@ -9,7 +9,7 @@ export const noticesOnTrip = {
     ],
     fr: [
       'Votre {{car}} est partie',
-      'Le locataire a fait l’état des lieux. Retour prévu le {{time}}.',
+      'Le locataire a fait l’état des lieux de départ. Retour prévu le {{time}}.',
     ],
   },
   unlockFailed: {
@@ -32,7 +32,7 @@ export const noticesOnTrip = {
     ],
     fr: [
       'La voiture a répondu en retard',
-      '{{car}} s’est ouverte après le délai : nous la verrouillons de nouveau. Elle s’ouvre depuis le trajet comme d’habitude.',
+      '{{car}} s’est ouverte après le délai : nous la verrouillons de nouveau. Elle s’ouvre depuis le trajet comme d’habitude.',
     ],
   },
   renterLockedOut: {
@@ -75,7 +75,7 @@ export const noticesOnTrip = {
     ],
     fr: [
       'Il est temps de rentrer',
-      '{{car}} doit être rendue le {{time}}. Chaque heure entamée ensuite coûte {{amount}} : prolongez maintenant si besoin.',
+      '{{car}} doit être rendue le {{time}}. Chaque heure entamée ensuite coûte {{amount}} : prolongez maintenant si besoin.',
     ],
   },
   youAreLate: {
@@ -169,7 +169,7 @@ export const noticesOnTrip = {
     ],
     fr: [
       'L’assistance a terminé un trajet',
-      'Le trajet en {{car}} est terminé. Motif : {{note}}',
+      'Le trajet en {{car}} est terminé. Motif : {{note}}',
     ],
   },
   supportRefunded: {
@@ -180,7 +180,7 @@ export const noticesOnTrip = {
     ],
     fr: [
       'L’assistance accorde un remboursement',
-      'Le locataire récupère {{amount}} pour le trajet en {{car}}. Motif : {{note}}',
+      'Le locataire récupère {{amount}} pour le trajet en {{car}}. Motif : {{note}}',
     ],
   },
 } satisfies Record<string, NoticeRow>;

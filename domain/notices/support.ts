@@ -18,7 +18,7 @@ export const supportNotices = {
     ],
     fr: [
       'Votre permis n’a pas pu être vérifié',
-      'Renvoyez-le avant votre prochain trajet. Motif : {{note}}',
+      'Renvoyez-le avant votre prochain trajet. Motif : {{note}}',
     ],
   },
   accountSuspended: {
@@ -30,7 +30,7 @@ export const supportNotices = {
     ],
     fr: [
       'Votre compte est suspendu',
-      'Vous ne pouvez ni réserver, ni démarrer un trajet, ni louer votre voiture, mais vous pouvez terminer un trajet en cours. Motif : {{note}}',
+      'Vous ne pouvez ni réserver, ni démarrer un trajet, ni louer votre voiture, mais vous pouvez terminer un trajet en cours. Motif : {{note}}',
     ],
   },
   accountReinstated: {
@@ -42,7 +42,7 @@ export const supportNotices = {
     ],
     fr: [
       'Votre compte est rétabli',
-      'Vous pouvez réserver et louer comme avant. Motif : {{note}}',
+      'Vous pouvez réserver et louer comme avant. Motif : {{note}}',
     ],
   },
   listingHidden: {
@@ -54,13 +54,13 @@ export const supportNotices = {
     ],
     fr: [
       'L’assistance a masqué votre {{car}}',
-      'Elle garde ses réservations, mais n’en reçoit plus. Motif : {{note}}',
+      'Elle garde ses réservations, mais n’en reçoit plus. Motif : {{note}}',
     ],
   },
   listingRestored: {
     topic: 'account',
     en: ['Your {{car}} is no longer hidden', 'The reason: {{note}}'],
-    fr: ['Votre {{car}} n’est plus masquée', 'Motif : {{note}}'],
+    fr: ['Votre {{car}} n’est plus masquée', 'Motif : {{note}}'],
   },
   reviewHidden: {
     topic: 'review',
@@ -70,7 +70,7 @@ export const supportNotices = {
     ],
     fr: [
       'L’assistance a masqué un avis',
-      'Un avis sur le trajet en {{car}} n’est plus affiché ni compté. Motif : {{note}}',
+      'Un avis sur le trajet en {{car}} n’est plus affiché ni compté. Motif : {{note}}',
     ],
   },
   reviewRestored: {
@@ -81,7 +81,7 @@ export const supportNotices = {
     ],
     fr: [
       'L’assistance a rétabli un avis',
-      'Un avis sur le trajet en {{car}} est de nouveau affiché et compté. Motif : {{note}}',
+      'Un avis sur le trajet en {{car}} est de nouveau affiché et compté. Motif : {{note}}',
     ],
   },
   supportAnswered: {

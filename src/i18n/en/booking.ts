@@ -40,7 +40,7 @@ export const booking = {
     expiryForm: 'MM/YY',
     cvc: 'Security code',
     privacy:
-      'The number goes straight to our card processor. Kerbkey never stores it.',
+      'The number goes straight to our payment partner. Kerbkey never stores it.',
   },
   span: {
     ahead: 'Times are local to the car, {{gap}} ahead of your phone.',
@@ -83,7 +83,7 @@ export const booking = {
     about: 'About this car',
     connected: 'Check in with four photos, and your phone opens the car.',
     lockbox: 'Check in with four photos, and you get the code to the key.',
-    rules: 'Host’s rules',
+    rules: 'House rules',
     reviews: 'Reviews',
     availability: 'Availability',
     startThen: 'Start my trip on this day',

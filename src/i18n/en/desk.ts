@@ -137,8 +137,8 @@ export const deskWords = {
   visibility: { sealed: 'Not public yet', public: 'Public', hidden: 'Hidden' },
   stuck: {
     lastError: 'Last error',
-    tries_one: 'Tried once · next try in {{wait}}',
-    tries_other: 'Tried {{count}} times · next try in {{wait}}',
+    tries_one: '{{count}} try · next in {{wait}}',
+    tries_other: '{{count}} tries · next in {{wait}}',
     open: { trip: 'See trip', claim: 'See claim', user: 'See user' },
   },
   jobs: {

@@ -14,7 +14,7 @@ export const booking = {
   problems: {
     'card.number':
       'Ce numéro de carte n’est pas valide. Vérifiez chaque chiffre.',
-    'card.expiry': 'Saisissez le mois et l’année : MM/AA.',
+    'card.expiry': 'Saisissez le mois et l’année : MM/AA.',
     'card.expired': 'Cette carte a expiré.',
     'card.cvc': 'Saisissez les {#size} chiffres de la carte.',
   },
@@ -22,10 +22,10 @@ export const booking = {
     title: 'Moyens de paiement',
     none: 'Aucune carte enregistrée',
     noneHint:
-      'Enregistrez une carte : votre prochaine réservation tiendra en trois gestes.',
+      'Enregistrez une carte : votre prochaine réservation tiendra en trois gestes.',
     default: 'Par défaut',
     defaultHint:
-      'Votre carte par défaut est proposée en premier. Elle règle aussi les heures de retard et les réclamations validées.',
+      'Votre carte par défaut est proposée en premier. Elle règle aussi les heures de retard et les réclamations acceptées ou retenues.',
     makeDefault: 'Utiliser par défaut',
     madeDefault: 'Carte par défaut modifiée',
     remove: 'Retirer la carte',
@@ -42,7 +42,7 @@ export const booking = {
     expiryForm: 'MM/AA',
     cvc: 'Cryptogramme',
     privacy:
-      'Le numéro va directement à notre prestataire de paiement. Kerbkey ne le conserve jamais.',
+      'Le numéro va directement à notre partenaire de paiement. Kerbkey ne le conserve jamais.',
   },
   span: {
     ahead:
@@ -53,9 +53,9 @@ export const booking = {
     length: 'Durée',
   },
   day: {
-    free: '{{date}} : libre toute la journée',
-    partly: '{{date}} : occupée {{times}}',
-    full: '{{date}} : aucun créneau libre',
+    free: '{{date}} : libre toute la journée',
+    partly: '{{date}} : occupée {{times}}',
+    full: '{{date}} : aucun créneau libre',
   },
   resume: {
     unpaid: 'Terminez votre réservation',
@@ -64,8 +64,8 @@ export const booking = {
     dismiss: 'Masquer ce rappel',
   },
   times: {
-    title: 'Dates du trajet',
-    apply: 'Valider les dates',
+    title: 'Horaires du trajet',
+    apply: 'Valider les horaires',
     withFees: 'frais compris',
     withoutDelivery: 'hors livraison',
   },
@@ -82,13 +82,13 @@ export const booking = {
     minimum: '{{hours}} h minimum',
     trip: 'Votre trajet',
     edit: 'Modifier',
-    editTimes: 'Modifier les dates',
+    editTimes: 'Modifier les horaires',
     price: 'Prix',
     about: 'À propos de la voiture',
     connected: 'Quatre photos au départ, et votre téléphone ouvre la voiture.',
     lockbox:
       'Quatre photos au départ, et vous recevez le code de la boîte à clés.',
-    rules: 'Règles de l’hôte',
+    rules: 'Règles à bord',
     reviews: 'Avis',
     availability: 'Disponibilités',
     startThen: 'Partir ce jour-là',
@@ -123,10 +123,10 @@ export const booking = {
   cancelling: {
     free: 'Annulation gratuite avant le {{time}}',
     freeDetail:
-      'Ensuite et jusqu’au départ, la moitié vous est remboursée : {{half}}.',
+      'Ensuite et jusqu’au départ, la moitié vous est remboursée : {{half}}.',
     half: 'Moitié remboursée si vous annulez avant le {{time}}',
     halfDetail:
-      'Le départ est dans moins de 24 h : annuler vous rend {{half}}.',
+      'Le départ est dans moins de 24 h : annuler vous rend {{half}}.',
     withdraw: 'Retirer la demande est gratuit tant que l’hôte n’a pas accepté.',
   },
   remedy: {
@@ -137,7 +137,7 @@ export const booking = {
     support: 'Contacter l’assistance',
     otherCar: 'Voir d’autres voitures',
     pickup: 'Modifier la livraison',
-    times: 'Changer de dates',
+    times: 'Changer les horaires',
   },
   checkout: {
     title: 'Votre réservation',
@@ -145,10 +145,10 @@ export const booking = {
     chargedNow:
       'Votre carte est débitée maintenant, et le trajet est confirmé aussitôt.',
     heldNow:
-      'Le total est bloqué sur votre carte, et débité seulement si l’hôte accepte. Sans réponse sous 8 h, ou avant le départ, il est libéré.',
+      'Nous prenons une empreinte du total, débité seulement si l’hôte accepte. Sans réponse sous 8 h, ou avant le départ, elle est levée.',
     payingWith: 'Carte {{card}}.',
     consent:
-      'En payant, vous autorisez des débits ultérieurs : {{late}} par heure de retard entamée, et le carburant ou les dégâts pour un montant accepté par vous, ou fixé par l’assistance après votre avis.',
+      'En payant, vous autorisez des débits ultérieurs : {{late}} par heure de retard entamée, et le carburant ou les dommages pour un montant accepté par vous, ou fixé par l’assistance après votre avis.',
     pay: 'Payer {{total}}',
     request: 'Demander pour {{total}}',
     priceMoved:

@@ -170,6 +170,6 @@ export const claims = {
     messageRenter: 'Écrire au locataire',
     ask: 'Contacter l’assistance',
     askToWaive: 'Demander l’annulation à l’assistance',
-    record: 'Journal du trajet et reçu',
+    record: 'Historique et reçu',
   },
 };

@@ -22,8 +22,8 @@ export const common = {
     full: 'occupé',
     chosen: 'sélectionné',
   },
-  decrease: 'Diminuer : {{label}}',
-  increase: 'Augmenter : {{label}}',
+  decrease: 'Diminuer : {{label}}',
+  increase: 'Augmenter : {{label}}',
   step: 'Étape {{step}} sur {{steps}}',
   deletedUser: 'Utilisateur supprimé',
   tabs: {
@@ -43,7 +43,7 @@ export const common = {
     missingHint: 'Ce contenu a peut-être été supprimé, ou le lien est erroné.',
   },
   leave: {
-    title: 'Quitter sans enregistrer ?',
+    title: 'Quitter sans enregistrer ?',
     body: 'Vos modifications seront perdues.',
     confirm: 'Quitter',
     stay: 'Continuer à modifier',

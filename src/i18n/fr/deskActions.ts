@@ -83,11 +83,11 @@ export const deskActionWords = {
       done: 'Trajet terminé',
     },
     upholdClaim: {
-      open: 'Valider',
-      confirm: 'Valider la réclamation',
+      open: 'Retenir',
+      confirm: 'Retenir la réclamation',
       effect:
         'Le locataire est débité maintenant. Gardez les {{amount}} réclamés ou saisissez moins. Les deux parties lisent votre motif.',
-      done: 'Réclamation validée',
+      done: 'Réclamation retenue',
     },
     rejectClaim: {
       open: 'Rejeter',

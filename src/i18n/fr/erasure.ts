@@ -9,7 +9,7 @@ export const erasure: Translation<typeof english> = {
     payoutPending:
       'Il vous reste {{amount}} à recevoir. Attendez que ce versement soit fait.',
     deletionChanged:
-      'Vos trajets ou leurs remboursements ont changé : rien n’a été supprimé. Vérifiez-les de nouveau.',
+      'Vos trajets ou leurs remboursements ont changé : rien n’a été supprimé. Vérifiez-les de nouveau.',
   },
   problems: {},
   title: 'Supprimer le compte',
@@ -23,7 +23,7 @@ export const erasure: Translation<typeof english> = {
   trips: {
     title: 'Trajets qui seront annulés',
     renter: 'Vous récupérez {{refund}} sur {{total}}',
-    started: 'Il a commencé : rien n’est remboursé sur {{total}}',
+    started: 'Il a commencé : rien n’est remboursé sur {{total}}',
     host: 'Votre locataire récupère {{refund}}',
   },
   claims: {
@@ -43,7 +43,7 @@ export const erasure: Translation<typeof english> = {
     },
     kept: {
       title: 'Ce que les autres gardent',
-      text: 'Leurs trajets, notes et montants, où vous figurez comme « Utilisateur supprimé ».',
+      text: 'Leurs trajets, notes et montants, où vous figurez comme « Utilisateur supprimé ».',
     },
     barred: {
       title: 'Une suspension ou une dette demeure',
@@ -52,7 +52,7 @@ export const erasure: Translation<typeof english> = {
   },
   delete: 'Supprimer mon compte',
   confirm: {
-    title: 'Supprimer définitivement votre compte ?',
+    title: 'Supprimer définitivement votre compte ?',
     text: 'Cette action est irréversible.',
     trips_one: '{{count}} trajet sera annulé. Cette action est irréversible.',
     trips_other:

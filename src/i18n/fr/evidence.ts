@@ -4,8 +4,8 @@ export const evidenceWords = {
     checkin: 'Départ',
     checkout: 'Retour',
     at: { checkin: '{{what}} au départ', checkout: '{{what}} au retour' },
-    extra: 'Autre photo {{number}}',
-    extras: 'Autres photos',
+    extra: 'Photo supplémentaire {{number}}',
+    extras: 'Photos supplémentaires',
     library: 'Photothèque',
     noneHint:
       'Les photos et relevés apparaissent après l’état des lieux de départ.',
@@ -47,13 +47,13 @@ export const evidenceWords = {
   },
 
   review: {
-    title: 'Examen du retour',
+    title: 'Vérification du retour',
     host: {
-      title: 'À examiner avant le {{time}}',
+      title: 'À vérifier avant le {{time}}',
       text: 'Acceptez le retour, ou déposez une réclamation pour dommage ou carburant. Sans réponse, il est considéré comme accepté.',
     },
     renter: {
-      title: 'L’hôte peut examiner le retour jusqu’au {{time}}',
+      title: 'L’hôte peut vérifier le retour jusqu’au {{time}}',
       text: 'En cas de réclamation pour dommage ou carburant, vous pourrez répondre avant tout débit.',
     },
     closed:
@@ -75,7 +75,7 @@ export const evidenceWords = {
       'Rien n’est signalé. Signalez toute rayure ou bosse : les locataires la verront au départ et personne ne la paiera deux fois.',
     noTrips: 'Aucun état des lieux',
     noTripsHint: 'Chaque trajet ajoute ici ses photos de départ et de retour.',
-    noExtras: 'Aucune autre photo n’a été prise pendant ce trajet.',
+    noExtras: 'Aucune photo supplémentaire n’a été prise pendant ce trajet.',
     open: 'Toutes les photos du {{date}}',
     mark: 'Signaler un dommage',
     markFrom: 'Signaler un dommage vu le {{date}}',

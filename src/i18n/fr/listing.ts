@@ -122,7 +122,7 @@ export const listing = {
     day: 'Prix par jour',
     priceHour: '{{price}}/h',
     priceDay: '{{price}}/jour',
-    fee: 'Vos gains sont versés dans cette devise, moins {{percent}} % de commission.',
+    fee: 'Vos revenus sont versés dans cette devise, moins {{percent}} % de commission.',
     youEarn: 'Vous gagnez {{earned}}',
     breakEven:
       'Dès {{hours}} h ({{cost}}), la journée revient moins cher : nous la proposons alors, si elle est libre.',
@@ -132,7 +132,7 @@ export const listing = {
   terms: {
     title: 'Réservation',
     minHours: 'Durée minimale',
-    instant: 'Réservation instantanée',
+    instant: 'Réservation immédiate',
     instantOn: 'Les trajets sont confirmés dès le paiement.',
     instantOff: 'Vous répondez à chaque demande sous 8 h.',
     delivery: 'Proposer la livraison',
@@ -181,7 +181,7 @@ export const listing = {
   remove: {
     open: 'Supprimer l’annonce',
     title: 'Supprimer votre {{car}} ?',
-    text: 'L’annonce et ses notes disparaissent pour de bon. Les trajets passés et les gains restent. Pour une interruption, mettez-la plutôt en pause.',
+    text: 'L’annonce et ses notes disparaissent pour de bon. Les trajets passés et les revenus restent. Pour une interruption, mettez-la plutôt en pause.',
     confirm: 'Supprimer définitivement',
     notYet: 'Suppression impossible pour l’instant',
     done: 'L’annonce est supprimée.',

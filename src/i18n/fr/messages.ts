@@ -4,7 +4,7 @@ export const messages = {
   justNow: 'À l’instant',
   unread_one: '{{shown}} non lu',
   unread_other: '{{shown}} non lus',
-  unreadTab: 'Non lus : {{shown}}, Messages',
+  unreadTab: 'Non lus : {{shown}}, Messages',
   threads: {
     none: 'Aucune conversation',
     noneHint: {
@@ -13,13 +13,13 @@ export const messages = {
     },
     wayOn: { renter: 'Trouver une voiture', host: 'Voir vos voitures' },
     silent: 'Aucun message',
-    own: 'Vous : {{text}}',
-    unsent: 'Non envoyé : {{text}}',
+    own: 'Vous : {{text}}',
+    unsent: 'Non envoyé : {{text}}',
   },
   thread: {
     openTrip: 'Ouvre le trajet',
     firstWords:
-      'Les messages restent liés au trajet : vous gardez une trace de ce qui est convenu ici.',
+      'Les messages restent liés au trajet : vous gardez une trace de ce qui est convenu ici.',
     today: 'Aujourd’hui',
     yesterday: 'Hier',
     message: 'Message',
@@ -38,7 +38,7 @@ export const messages = {
     deleted:
       'Cette personne a supprimé son compte et ne peut plus recevoir de messages.',
     suspended:
-      'Votre compte est suspendu : vous ne pouvez pas écrire ici. Contactez l’assistance.',
+      'Votre compte est suspendu : vous ne pouvez pas écrire ici. Contactez l’assistance.',
     blocked: 'Vous avez bloqué {{name}}',
     blockedHint:
       'Vous ne pouvez plus vous écrire ici. Le déblocage se fait depuis son profil.',
@@ -85,7 +85,7 @@ export const messages = {
       detail: 'Demandes, annulations et échéances',
     },
     mailTo: 'Envoyées à {{email}}',
-    noMail: 'Votre compte n’a pas d’adresse e-mail : rien n’est envoyé.',
+    noMail: 'Votre compte n’a pas d’adresse e-mail : rien n’est envoyé.',
     always:
       'Quels que soient vos choix, tout reste visible dans l’application, côté locataire comme côté hôte.',
   },
@@ -93,14 +93,14 @@ export const messages = {
     title: 'Noter votre trajet',
     section: 'Avis',
     prompt: {
-      renter: 'Comment était la voiture ?',
-      host: 'Comment était votre locataire ?',
+      renter: 'Comment était la voiture ?',
+      host: 'Comment était votre locataire ?',
     },
     deadline: 'Vous pouvez laisser un avis jusqu’au {{time}}.',
     write: 'Écrire un avis',
     question: {
-      renter: 'Qu’avez-vous pensé de la {{car}} ?',
-      host: 'Comment s’est passée la location avec {{name}} ?',
+      renter: 'Qu’avez-vous pensé de la {{car}} ?',
+      host: 'Comment s’est passée la location avec {{name}} ?',
     },
     rating: 'Votre note',
     verdicts: {
@@ -113,8 +113,8 @@ export const messages = {
     },
     comment: 'Commentaire (facultatif)',
     placeholder: {
-      renter: 'Que dire au prochain locataire ?',
-      host: 'Que dire au prochain hôte ?',
+      renter: 'Que dire au prochain locataire ?',
+      host: 'Que dire au prochain hôte ?',
     },
     blind:
       'Votre avis reste masqué jusqu’à ce que vous ayez tous deux donné le vôtre, ou pendant 10 jours ({{time}}). Une fois envoyé, il n’est plus modifiable.',

@@ -1,7 +1,7 @@
 export const nextSteps = {
   awaitAnswer: {
     title: 'En attente de l’hôte',
-    text: 'Réponse attendue d’ici le {{time}}. La somme de {{amount}} est réservée sur votre carte, et débitée seulement si l’hôte accepte.',
+    text: 'Réponse attendue d’ici le {{time}}. Une empreinte de {{amount}} est prise sur votre carte, débitée seulement si l’hôte accepte.',
   },
   mendLicence: {
     title: 'Votre permis bloque le départ',
@@ -21,7 +21,7 @@ export const nextSteps = {
   },
   awaitCheckIn: {
     title: 'Tout est prêt',
-    text: 'L’état des lieux ouvre le {{time}}, ici même.',
+    text: 'L’état des lieux de départ ouvre le {{time}}, ici même.',
   },
   checkIn: {
     title: 'Vous pouvez prendre la voiture',
@@ -125,7 +125,7 @@ export const nextSteps = {
   },
   checkInMissed: {
     title: 'Le départ n’est plus possible',
-    text: 'Le trajet a pris fin le {{time}} sans état des lieux. Son issue s’affichera bientôt ici.',
+    text: 'Le trajet a pris fin le {{time}} sans état des lieux de départ. Son issue s’affichera bientôt ici.',
   },
   claimOpen: {
     title: 'Une réclamation est en cours',

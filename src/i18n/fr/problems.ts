@@ -27,6 +27,6 @@ export const problems = {
   'money.otherCurrency': 'Ce montant est dans une autre devise.',
   'money.tooManyDecimals': 'Trop de décimales pour cette devise.',
   'money.ambiguous':
-    'Milliers ou décimales ? Retirez le séparateur de milliers.',
+    'Milliers ou décimales ? Retirez le séparateur de milliers.',
   'money.tooLarge': 'Ce montant est trop élevé.',
 };

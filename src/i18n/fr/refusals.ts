@@ -1,8 +1,8 @@
 export const refusals = {
   offline:
-    'Vous êtes hors ligne. Une connexion est nécessaire ; votre saisie est conservée.',
+    'Vous êtes hors ligne. Une connexion est nécessaire ; votre saisie est conservée.',
   noAnswer:
-    'Kerbkey n’a pas répondu. Vérifiez votre connexion et réessayez ; rien ne sera fait en double.',
+    'Kerbkey n’a pas répondu. Vérifiez votre connexion et réessayez ; rien ne sera fait en double.',
   unexpected: 'Un problème est survenu de notre côté. Veuillez réessayer.',
   invalidInput:
     'Une information saisie a été refusée. Vérifiez-la et réessayez.',
@@ -13,9 +13,9 @@ export const refusals = {
     'Votre compte est suspendu. Contactez l’assistance depuis votre profil.',
   tooOften: 'Trop de tentatives. Réessayez dans {{minutes}} min.',
   serviceDown:
-    'Un service dont nous dépendons ne répond pas. Réessayez ; rien ne sera fait en double.',
+    'Un service dont nous dépendons ne répond pas. Réessayez ; rien ne sera fait en double.',
   settingMissing:
-    'Kerbkey n’est pas entièrement configuré : l’exploitant n’a pas défini {{name}}.',
+    'Kerbkey n’est pas entièrement configuré : l’exploitant n’a pas défini {{name}}.',
   photoUnreadable:
     'Ce fichier n’est pas une photo lisible. Utilisez un JPEG ou un PNG.',
   photoTooLarge:
@@ -28,7 +28,7 @@ export const refusals = {
     'Votre permis a été refusé. Renvoyez-le depuis votre profil.',
   licenceExpires: 'Votre permis expire avant la fin de ce trajet.',
   licenceUnverified:
-    'Votre permis est en cours de vérification. La voiture s’ouvrira une fois celui-ci validé.',
+    'Votre permis est en cours de vérification. La voiture s’ouvrira une fois celui-ci vérifié.',
   ownCar: 'C’est votre propre voiture.',
   carUnavailable: 'Cette voiture ne prend pas de réservations.',
   unpaidClaim:
@@ -42,7 +42,7 @@ export const refusals = {
     'La livraison demande 24 h de préavis. Partez plus tard, ou allez chercher la voiture.',
   deliveryTooFar: 'Cette adresse est hors du rayon de livraison de {{km}} km.',
   justBooked:
-    'Quelqu’un vient de réserver ces horaires. Vous ne payez rien : toute empreinte sur votre carte est levée.',
+    'Quelqu’un vient de réserver ces horaires. Vous ne payez rien : toute empreinte sur votre carte est levée.',
   carBusy: 'La voiture n’est pas libre à ces horaires.',
   tooManyRequests:
     'Vous avez déjà {{most}} demandes en attente. Attendez une réponse ou retirez-en une.',
@@ -62,9 +62,11 @@ export const refusals = {
   tripChanged: 'Ce trajet a changé depuis son ouverture.',
   requestLapsed: 'Le délai de réponse à cette demande est écoulé.',
   alreadyStarted:
-    'L’heure de départ est passée : le trajet ne peut plus être annulé. Contactez l’assistance en cas de problème.',
-  checkInNotOpen: 'L’état des lieux ouvre 30 minutes avant le départ.',
-  checkInClosed: 'Le trajet est terminé : l’état des lieux est fermé.',
+    'L’heure de départ est passée : le trajet ne peut plus être annulé. Contactez l’assistance en cas de problème.',
+  checkInNotOpen:
+    'L’état des lieux de départ ouvre 30 minutes avant le trajet.',
+  checkInClosed:
+    'Le trajet est terminé : l’état des lieux de départ est fermé.',
   carStillOut: 'La voiture n’est pas revenue du trajet précédent.',
   carRefused:
     'La voiture a refusé. Fermez les portes, coupez le contact et réessayez, ou contactez l’hôte.',

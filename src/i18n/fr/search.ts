@@ -72,7 +72,7 @@ export const search = {
     deliveredHint: 'Apportée au lieu de votre recherche',
     deliveryNotice:
       'La livraison demande 24 h de préavis, et vous partez plus tôt.',
-    phoneUnlock: 'Ouverture par téléphone',
+    phoneUnlock: 'Ouverture mobile',
     phoneUnlockHint: 'S’ouvre depuis l’appli, sans boîte à clés',
     reset: 'Effacer',
     apply: 'Voir les voitures',
@@ -87,12 +87,12 @@ export const search = {
   },
   nearby: {
     none: 'Aucune autre voiture n’est libre à ces horaires dans un rayon de {{distance}}.',
-    later: 'Il faut réserver 1 h à l’avance. Nouveaux horaires : {{times}}.',
+    later: 'Il faut réserver 1 h à l’avance. Nouveaux horaires : {{times}}.',
   },
   place: {
     title: 'Choisir un lieu',
     here: 'Autour de vous',
-    ask: 'Où vous faut-il une voiture ?',
+    ask: 'Où vous faut-il une voiture ?',
     askHint: '{{reason}} Choisissez un lieu pour y voir les voitures.',
     recent: 'Recherches récentes',
     forget: 'Effacer les recherches récentes',
@@ -119,7 +119,7 @@ export const search = {
     movePin:
       'Touchez la carte pour déplacer le repère. Il ne suit pas l’adresse.',
     pinNeeded:
-      'Placez d’abord le repère : cherchez la ville, puis touchez la carte.',
+      'Placez d’abord le repère : cherchez la ville, puis touchez la carte.',
     confirm: 'Confirmer le lieu',
   },
   favourites: {

@@ -5,7 +5,7 @@ export const support = {
   ...deskWords,
   ...deskActionWords,
   refusals: {
-    ownCase: 'Cette affaire vous concerne : un collègue doit la trancher.',
+    ownCase: 'Cette affaire vous concerne : un collègue doit la trancher.',
     alreadyDone: 'Cela a déjà été traité.',
     licenceChanged:
       'Le permis a été modifié entre-temps. Fermez ce volet et vérifiez-le de nouveau.',
@@ -55,7 +55,7 @@ export const support = {
     licence: {
       ask: 'Puis-je réserver avant la vérification de mon permis ?',
       answer:
-        'Oui. Il doit être vérifié avant le départ, possible {{checkInMinutes}} min avant le début. Nous traitons d’abord les permis dont le trajet est le plus proche.',
+        'Oui. Il doit être vérifié avant l’état des lieux de départ, qui ouvre {{checkInMinutes}} min avant le début. Nous traitons d’abord les permis dont le trajet est le plus proche.',
     },
     payout: {
       ask: 'Quand les hôtes sont-ils payés ?',
@@ -64,7 +64,7 @@ export const support = {
     },
   },
   ask: {
-    title: 'Écrire à l’assistance',
+    title: 'Contacter l’assistance',
     intro:
       'Une personne lit chaque question. La réponse vous est notifiée et reste dans Aide.',
     introTrip:
@@ -87,7 +87,7 @@ export const support = {
       overdue:
         'La voiture n’était pas rendue longtemps après la fin du trajet.',
       noShow:
-        'Le trajet a pris fin sans départ, peut-être sans faute du locataire. L’assistance décide d’un remboursement.',
+        'Le trajet a pris fin sans état des lieux de départ, peut-être sans faute du locataire. L’assistance décide d’un remboursement.',
       chargeFailed:
         'Le trajet a été prolongé, mais la carte a ensuite refusé le débit.',
     },

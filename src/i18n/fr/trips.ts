@@ -64,7 +64,7 @@ export const trips = {
       name: 'Passés',
       none: 'Aucun trajet passé',
       renter: 'Les trajets terminés ou annulés restent ici, avec leurs reçus.',
-      host: 'Les trajets terminés ou annulés restent ici, avec leurs gains.',
+      host: 'Les trajets terminés ou annulés restent ici, avec leurs revenus.',
     },
     wayOn: {
       renter: 'Trouver une voiture',
@@ -138,10 +138,10 @@ export const trips = {
       text: 'Sur votre carte finissant par {{card}}. Votre banque peut mettre quelques jours à l’afficher.',
     },
     released: {
-      title: 'Somme libérée',
-      text: 'Votre carte finissant par {{card}} n’a pas été débitée. Votre banque peut mettre quelques jours à libérer la somme.',
+      title: 'Empreinte levée',
+      text: 'Votre carte finissant par {{card}} n’a pas été débitée. Votre banque peut mettre quelques jours à lever l’empreinte.',
     },
-    earnings: 'Gains',
+    earnings: 'Revenus',
     hostFee: 'Commission ({{percent}} %)',
     returned: 'Rendu au locataire',
     claimsPaid: 'Réclamations payées',
@@ -155,12 +155,12 @@ export const trips = {
         'Retirez votre demande avant la réponse de l’hôte : la totalité, soit {{amount}}, est libérée.',
       full: 'Annulez avant le {{time}} et récupérez la totalité, soit {{amount}}. Ensuite, et jusqu’au départ, la moitié.',
       half: 'Annulez avant le {{time}} et récupérez la moitié, soit {{amount}}.',
-      none: 'L’heure du départ est passée : ce trajet ne peut plus être annulé. Sans état des lieux d’ici le {{time}}, il sera clos sans remboursement. En cas de problème, contactez l’assistance.',
+      none: 'L’heure du départ est passée : ce trajet ne peut plus être annulé. Sans état des lieux de départ d’ici le {{time}}, il sera clos sans remboursement. En cas de problème, contactez l’assistance.',
     },
     withdraw: {
       button: 'Retirer la demande',
       title: 'Retirer cette demande ?',
-      text: 'Vous ne payez rien. La somme réservée sur votre carte est libérée.',
+      text: 'Vous ne payez rien. L’empreinte sur votre carte est levée.',
       confirm: 'Retirer et libérer {{amount}}',
     },
     cancel: {
@@ -185,7 +185,7 @@ export const trips = {
   },
   hostCancel: {
     refund: 'Le locataire récupère la totalité, soit {{refund}}.',
-    earnings: 'Vous perdez {{earnings}} de gains.',
+    earnings: 'Vous perdez {{earnings}} de revenus.',
     dates: 'Ce créneau reste bloqué pour la voiture.',
     profile: 'L’annulation est comptée sur votre profil.',
     reason: 'Motif',
