@@ -2,7 +2,7 @@ import { partition, sortBy } from 'es-toolkit';
 import { deadlines } from './booking/deadlines';
 import { carsOfHost } from './queries/core';
 import {
-  activeTripsOfHost,
+  nextReturnsOfHost,
   aFailedPayoutOf,
   checkOutsToReview,
   nextStartsOfHost,
@@ -26,7 +26,7 @@ export const dashboardQueries = (hostId: string) => ({
   cars: carsOfHost(hostId),
   requested: requestsToHost(hostId, MOST_TASKS),
   confirmed: nextStartsOfHost(hostId, MOST_HANDOVERS),
-  active: activeTripsOfHost(hostId),
+  active: nextReturnsOfHost(hostId),
   toReview: checkOutsToReview(hostId, MOST_TASKS),
   failedPayouts: aFailedPayoutOf(hostId),
 });

@@ -41,7 +41,7 @@ export function formatMoney(amount: number, currency: string, locale: string) {
   return format.format(amount / unit + 0);
 }
 
-export type MoneyProblem =
+type MoneyProblem =
   | 'empty'
   | 'notANumber'
   | 'negative'

@@ -1,13 +1,8 @@
+import { anyTripOfRenter } from './account';
 import { query } from './query';
 
 export const anUnfinishedTripOf = (renterId: string) =>
-  query('bookings', {
-    where: [
-      ['renterId', '==', renterId],
-      ['status', 'in', ['requested', 'confirmed', 'active']],
-    ],
-    limit: 1,
-  });
+  anyTripOfRenter(renterId, ['requested', 'confirmed', 'active']);
 
 /** The renter's latest trip, completed since then, that its host may claim on. */
 export const lastClaimableTripOf = (renterId: string, since: number) =>

@@ -25,7 +25,7 @@ export const nextStartsOfHost = (hostId: string, limit: number) =>
   tripsOfHost(hostId, 'confirmed', 'start', limit);
 
 /** All of them, since a car has one active trip at most. */
-export const activeTripsOfHost = (hostId: string) =>
+export const nextReturnsOfHost = (hostId: string) =>
   tripsOfHost(hostId, 'active', 'end', limits.carsPerHost);
 
 export const checkOutsToReview = (hostId: string, limit: number) =>

@@ -41,7 +41,8 @@ export function useFormat() {
       number,
       money,
       time,
-      day: (day: Day) => time(Date.parse(day), 'UTC', 'fullDate'),
+      day: (day: Day, style: TimeStyle = 'fullDate') =>
+        time(Date.parse(day), 'UTC', style),
       /** Rounds up to the minute: `1 d 2 h`, `45 min`. */
       duration(length: number) {
         const whole = Math.ceil(Math.max(length, 0) / MINUTE) * MINUTE;

@@ -23,7 +23,7 @@ export function BusyTimes({ schedule, day, now }: Props) {
   const times = busyOnDay(schedule, day, now)
     .map(({ start, end }) => `${clock(start)} – ${clock(end)}`)
     .join(', ');
-  const date = format.time(Date.parse(day), 'UTC', 'date');
+  const date = format.day(day, 'date');
   return (
     <Row align="flex-start">
       <Icon {...marks[load]} />

@@ -48,7 +48,7 @@ function DayCell({ date }: { date?: DateData }) {
   const plainInk = outside || load === 'full' ? 'muted' : 'text';
   const endInk = isFirst ? 'onBrand' : 'shade';
   const spoken = [
-    format.time(date.timestamp, 'UTC', 'fullDate'),
+    format.day(day),
     load !== 'free' && t(`calendar.${load}`),
     inBand && t('calendar.chosen'),
   ];
@@ -117,7 +117,7 @@ export function MonthCalendar(props: Props) {
           onPress={() => setMonth(startOfMonth(addDays(month, -1)))}
         />
         <Text variant="heading" aria-live="polite" centred grow>
-          {format.time(Date.parse(month), 'UTC', 'month')}
+          {format.day(month, 'month')}
         </Text>
         <IconButton
           icon="chevron-forward"

@@ -3,7 +3,6 @@ export const search = {
   problems: {},
   home: {
     greeting: 'Hello, {{name}}',
-    inbox: 'Notifications',
     types: 'Type of car',
     allTypes: 'All',
     where: 'Where',

@@ -3,7 +3,6 @@ export const search = {
   problems: {},
   home: {
     greeting: 'Bonjour {{name}}',
-    inbox: 'Notifications',
     types: 'Type de voiture',
     allTypes: 'Tout',
     where: 'Où',

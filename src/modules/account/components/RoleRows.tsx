@@ -5,19 +5,20 @@ import { ListRow } from '@/components/ListRow/ListRow';
 import { RowGroup } from '@/components/Section/RowGroup';
 import { Segments } from '@/components/Segments/Segments';
 import { useRole } from '@/hooks/useMe';
+import { useStartAs } from '@/hooks/useStartAs';
 import { useLicenceStanding } from '../hooks/useLicenceStanding';
 
 /** The role toggle, and what renting and hosting each need. */
 export function RoleRows() {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useNavigation();
-  const [role, setRole] = useRole();
+  const [role] = useRole();
+  const startAs = useStartAs();
   const licence = useLicenceStanding();
 
   function switchTo(next: Party) {
     if (next !== role) {
-      setRole(next);
-      navigation.reset({ routes: [{ name: 'Tabs' }] });
+      startAs(next);
     }
   }
 

@@ -1,23 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { anyTripOfRenter } from '@domain/queries/account';
 import { Callout } from '@/components/Callout/Callout';
+import { useLeave } from '@/hooks/useLeave';
 import { useMe } from '@/hooks/useMe';
 import { useList } from '@/hooks/useRecords';
-import type { ScreenProps } from '@/navigation/routes';
 import { LicenceFormPage } from '../components/LicenceFormPage';
 
-export function LicenceEditorScreen({
-  navigation,
-}: ScreenProps<'LicenceEditor'>) {
+export function LicenceEditorScreen() {
   const { t } = useTranslation('account');
   const booked = useList(
     anyTripOfRenter(useMe().id, ['requested', 'confirmed']),
   );
   return (
-    <LicenceFormPage
-      title={t('licence.editTitle')}
-      onSent={() => navigation.isFocused() && navigation.goBack()}
-    >
+    <LicenceFormPage title={t('licence.editTitle')} onSent={useLeave()}>
       {booked.data?.length ? (
         <Callout
           tone="waiting"

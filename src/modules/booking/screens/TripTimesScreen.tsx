@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getTimeZone } from 'react-native-localize';
 import {
   carTimesRefusal,
   quotePlan,
@@ -16,7 +15,7 @@ import { SpanPicker } from '@/components/SpanPicker/SpanPicker';
 import { ClockNotes } from '@/components/TripSpan/ClockNotes';
 import { useCar } from '@/hooks/useCar';
 import { useNow } from '@/hooks/useNow';
-import { useSearchPlace, useSearchTimes } from '@/hooks/useSearchPlan';
+import { useSearchTimes, useSearchZone } from '@/hooks/useSearchPlan';
 import type { ScreenProps } from '@/navigation/routes';
 import { TotalBar } from '../components/TotalBar';
 
@@ -24,10 +23,10 @@ function TimesPage({ car }: { car?: Vehicle }) {
   const { t } = useTranslation('booking');
   const navigation = useNavigation();
   const now = useNow();
-  const [place] = useSearchPlace();
+  const searchZone = useSearchZone();
   const [times, chooseTimes] = useSearchTimes();
   const [span, setSpan] = useState(times);
-  const zone = (car ?? place)?.timezone ?? getTimeZone();
+  const zone = car?.timezone ?? searchZone;
   const refusal = car
     ? carTimesRefusal(car, span, now)
     : timesRefusal(span, now);

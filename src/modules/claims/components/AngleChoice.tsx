@@ -1,10 +1,7 @@
 import { damageAngles, type DamageAngle } from '@domain/records/claims';
-import { ChipChoice } from '@/components/Chip/Chip';
+import { ChipField } from '@/components/Chip/ChipField';
 import { useAngleName } from '@/components/Evidence/shots';
-import {
-  FieldFrame,
-  type FieldFrameProps,
-} from '@/components/Field/FieldFrame';
+import type { FieldFrameProps } from '@/components/Field/FieldFrame';
 
 type Props = FieldFrameProps & {
   angle: DamageAngle | null;
@@ -14,16 +11,14 @@ type Props = FieldFrameProps & {
 export function AngleChoice({ angle, onChange, ...frame }: Props) {
   const angleName = useAngleName();
   return (
-    <FieldFrame {...frame}>
-      <ChipChoice
-        label={frame.label}
-        options={damageAngles.map(value => ({
-          value,
-          label: angleName(value),
-        }))}
-        value={angle ?? undefined}
-        onChange={onChange}
-      />
-    </FieldFrame>
+    <ChipField
+      {...frame}
+      options={damageAngles.map(value => ({
+        value,
+        label: angleName(value),
+      }))}
+      value={angle ?? undefined}
+      onChange={onChange}
+    />
   );
 }

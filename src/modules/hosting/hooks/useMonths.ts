@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/useNow';
 export const useThisMonth = () => monthOf(useNow(QUARTER_HOUR), getTimeZone());
 
 export function useMonthName() {
-  const { time } = useFormat();
+  const format = useFormat();
   return (month: string, style: 'month' | 'shortMonth' = 'month') =>
-    time(Date.parse(`${month}-15T00:00:00Z`), 'UTC', style);
+    format.day(`${month}-01`, style);
 }

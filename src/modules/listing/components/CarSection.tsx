@@ -1,22 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { fuels, transmissions, vehicleTypes } from '@domain/records/cars';
 import { MOST_SEATS } from '@domain/schemas/listing';
-import { ChipChoice, type OneOfProps } from '@/components/Chip/Chip';
-import { FieldFrame } from '@/components/Field/FieldFrame';
+import { ChipField } from '@/components/Chip/ChipField';
 import { Row } from '@/components/Layout/Layout';
 import { Section } from '@/components/Section/Section';
 import { Stepper } from '@/components/Stepper/Stepper';
 import { useListingField } from '../hooks/useListingField';
 import { KeptTermsNotice } from './KeptTermsNotice';
 import { ListingText } from './ListingFields';
-
-function ChipField<Value>(props: OneOfProps<Value>) {
-  return (
-    <FieldFrame label={props.label}>
-      <ChipChoice {...props} />
-    </FieldFrame>
-  );
-}
 
 export function CarSection() {
   const { t } = useTranslation(['listing', 'common']);

@@ -20,7 +20,7 @@ type Props = {
 
 export function WeekHeader({ firstDay, weeksAhead, onChange }: Props) {
   const { t } = useTranslation('listing');
-  const { time } = useFormat();
+  const format = useFormat();
   const styles = useStyles();
   return (
     <Column gap={0} style={styles.header}>
@@ -33,7 +33,7 @@ export function WeekHeader({ firstDay, weeksAhead, onChange }: Props) {
         />
         <Text variant="heading" aria-live="polite" centred grow>
           {[firstDay, addDays(firstDay, 6)]
-            .map(day => time(Date.parse(day), 'UTC', 'shortDate'))
+            .map(day => format.day(day, 'shortDate'))
             .join(' – ')}
         </Text>
         <IconButton
@@ -53,7 +53,7 @@ export function WeekHeader({ firstDay, weeksAhead, onChange }: Props) {
                 colour={isToday ? 'brandText' : 'muted'}
                 maxFontSizeMultiplier={1.2}
               >
-                {time(Date.parse(day), 'UTC', 'weekday')}
+                {format.day(day, 'weekday')}
               </Text>
               <Text variant="row" colour={isToday ? 'brandText' : 'text'}>
                 {Number(day.slice(-2))}

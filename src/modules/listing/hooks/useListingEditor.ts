@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CheckedListing, ListingForm } from '@domain/listing/form';
 import type { Refusal } from '@domain/refusal';
 import { toast } from '@/helpers/toast';
 import { useFormat } from '@/hooks/useFormat';
+import { useLeave } from '@/hooks/useLeave';
 import { useFieldFinder } from './useFieldFinder';
 import { useListingDraft } from './useListingDraft';
 import { useOwnCar } from './useOwnCar';
@@ -17,7 +17,7 @@ const isAboutPairing = ({ code }: Refusal) =>
 export function useListingEditor(subject: EditorSubject, start: ListingForm) {
   const { t } = useTranslation('listing');
   const format = useFormat();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const car = useOwnCar(subject.vehicleId).data ?? null;
   const { id, form, unsaved, forget, ...draft } = useListingDraft(
     subject,
@@ -35,9 +35,7 @@ export function useListingEditor(subject: EditorSubject, start: ListingForm) {
     if (outcome.ok) {
       forget();
       toast(t(car ? 'editor.saved' : 'editor.published'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      leave();
     } else if (isAboutPairing(outcome.refusal)) {
       form.setError('pairingCode', {
         message: format.refusal(outcome.refusal),

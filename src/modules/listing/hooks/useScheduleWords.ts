@@ -4,12 +4,11 @@ import type { BlockPlan } from '@domain/listing/blockPlan';
 import type { WeeklyUse } from '@domain/records/cars';
 import { DAY, MINUTE } from '@domain/time';
 import type { Day } from '@domain/zones';
+import { unbroken } from '@/helpers/unbroken';
 import { useFormat } from '@/hooks/useFormat';
 
 export const mondayFirst = [1, 2, 3, 4, 5, 6, 0];
 const FIRST_SUNDAY = 3 * DAY;
-
-const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
 
 export const isAllDay = ({ from, to }: Omit<WeeklyUse, 'weekdays'>) =>
   from === 0 && to === 0;
@@ -17,11 +16,12 @@ export const isAllDay = ({ from, to }: Omit<WeeklyUse, 'weekdays'>) =>
 /** Days and wall-clock times in words. They belong to no zone. */
 export function useScheduleWords() {
   const { t } = useTranslation('listing');
-  const { time } = useFormat();
-  const date = (day: Day) => time(Date.parse(day), 'UTC', 'date');
-  const clock = (minute: number) => time(minute * MINUTE, 'UTC', 'clock');
+  const format = useFormat();
+  const date = (day: Day) => format.day(day, 'date');
+  const clock = (minute: number) =>
+    format.time(minute * MINUTE, 'UTC', 'clock');
   const weekday = (day: number) =>
-    time(FIRST_SUNDAY + day * DAY, 'UTC', 'weekday');
+    format.time(FIRST_SUNDAY + day * DAY, 'UTC', 'weekday');
   return {
     date,
     weekday,

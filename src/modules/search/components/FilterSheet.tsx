@@ -8,8 +8,7 @@ import { sortOrders } from '@domain/search/sorting';
 import { noFilters, type Filters } from '@domain/search/wish';
 import { Button } from '@/components/Button/Button';
 import { RuledCard } from '@/components/Card/Card';
-import { ChipChoice, type OneOfProps } from '@/components/Chip/Chip';
-import { FieldFrame } from '@/components/Field/FieldFrame';
+import { ChipField } from '@/components/Chip/ChipField';
 import { FormTextField } from '@/components/Field/TextField';
 import { Row } from '@/components/Layout/Layout';
 import { Sheet } from '@/components/Sheet/Sheet';
@@ -36,17 +35,6 @@ const schema = Joi.object({
 
 type Typed = { currency: string; amount: string };
 type Clean = { currency: string; amount?: number };
-
-function Choice<Value>({
-  hint,
-  ...choice
-}: OneOfProps<Value> & { hint?: string }) {
-  return (
-    <FieldFrame label={choice.label} hint={hint}>
-      <ChipChoice {...choice} />
-    </FieldFrame>
-  );
-}
 
 type Props = { localCurrency: string | undefined; onClose(): void };
 
@@ -96,7 +84,7 @@ export function FilterSheet({ localCurrency, onClose }: Props) {
         </>
       }
     >
-      <Choice
+      <ChipField
         label={t('filters.order')}
         hint={order === 'nearest' ? undefined : t('filters.orderHint')}
         options={sortOrders.map(value => ({
@@ -128,7 +116,7 @@ export function FilterSheet({ localCurrency, onClose }: Props) {
           />
         ))}
       </RuledCard>
-      <Choice
+      <ChipField
         label={t('filters.seats')}
         options={[
           any,
@@ -137,7 +125,7 @@ export function FilterSheet({ localCurrency, onClose }: Props) {
         value={filters.leastSeats}
         onChange={leastSeats => change({ leastSeats })}
       />
-      <Choice
+      <ChipField
         label={t('filters.fuel')}
         options={[
           any,
@@ -146,7 +134,7 @@ export function FilterSheet({ localCurrency, onClose }: Props) {
         value={filters.fuel}
         onChange={fuel => change({ fuel })}
       />
-      <Choice
+      <ChipField
         label={t('filters.transmission')}
         options={[
           any,

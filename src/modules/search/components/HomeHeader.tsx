@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { unreadNotices } from '@domain/queries/core';
 import { IconButton } from '@/components/Button/IconButton';
 import { RuledCard } from '@/components/Card/Card';
 import { Gradient } from '@/components/Gradient/Gradient';
+import { InboxButton } from '@/components/InboxButton/InboxButton';
 import { Row } from '@/components/Layout/Layout';
 import { Text } from '@/components/Text/Text';
 import { useMe } from '@/hooks/useMe';
-import { useList } from '@/hooks/useRecords';
 import { floating, radius, sizes } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { PlanRow } from './PlanRow';
@@ -24,7 +23,6 @@ export function HomeHeader() {
   const styles = useStyles();
   const navigation = useNavigation();
   const me = useMe();
-  const unread = useList(unreadNotices(me.id));
   const greeting = t('home.greeting', { name: me.displayName.split(' ')[0] });
   return (
     <View>
@@ -46,13 +44,7 @@ export function HomeHeader() {
             label={t('favourites.title')}
             onPress={() => navigation.navigate('Favourites')}
           />
-          <IconButton
-            on="green"
-            icon="notifications-outline"
-            label={t('home.inbox')}
-            count={unread.data?.length}
-            onPress={() => navigation.navigate('Inbox')}
-          />
+          <InboxButton />
         </Row>
         <TypeTabs />
       </View>

@@ -7,13 +7,14 @@ import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useFavouriteIds } from '@/hooks/useFavouriteIds';
-import type { ScreenProps } from '@/navigation/routes';
+import { useStartAs } from '@/hooks/useStartAs';
 import { sizes } from '@/theme/metrics';
 import { FavouriteCar } from '../components/FavouriteCar';
 import { PlanRow } from '../components/PlanRow';
 
-export function FavouriteCarsScreen({ navigation }: ScreenProps<'Favourites'>) {
+export function FavouriteCarsScreen() {
   const { t } = useTranslation('search');
+  const startAs = useStartAs();
   const paddingBottom = useBottomInset();
   return (
     <PlainPage title={t('favourites.title')} bare>
@@ -26,7 +27,7 @@ export function FavouriteCarsScreen({ navigation }: ScreenProps<'Favourites'>) {
               text={t('favourites.noneHint')}
               action={{
                 label: t('favourites.browse'),
-                onPress: navigation.goBack,
+                onPress: () => startAs('renter'),
               }}
             />
           ) : (

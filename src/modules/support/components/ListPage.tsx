@@ -8,8 +8,8 @@ import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { RuledList } from '@/components/RuledList/RuledList';
 import { Text } from '@/components/Text/Text';
+import { useLeave } from '@/hooks/useLeave';
 import { usePagedList } from '@/hooks/useRecords';
-import { useLeave } from '../hooks/useLeave';
 
 type Props<C extends Collection> = {
   /** Where its `title`, `about` and `none` are worded. */

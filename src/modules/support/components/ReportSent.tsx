@@ -6,10 +6,10 @@ import { StateMessage } from '@/components/Loaded/StateMessage';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { Text } from '@/components/Text/Text';
 import { useBlocking } from '@/hooks/useBlocking';
+import { useLeave } from '@/hooks/useLeave';
 import { useMe } from '@/hooks/useMe';
 import { usePerson } from '@/hooks/usePerson';
 import { useRecord } from '@/hooks/useRecords';
-import { useLeave } from '../hooks/useLeave';
 
 /** Thanks the reporter, and offers to block whoever the report is about. */
 export function ReportSent({

@@ -3,6 +3,7 @@ import type { SupportCase } from '@domain/records/support';
 import { isTripCase } from '@domain/support/cases';
 import { LoadedPage } from '@/components/Loaded/LoadedPage';
 import { PlainPage } from '@/components/Page/PlainPage';
+import { useLeave } from '@/hooks/useLeave';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { CaseCard } from '../components/CaseCard';
@@ -14,7 +15,6 @@ import { TripRow } from '../components/rows';
 import { TripFile } from '../components/TripFile';
 import { TripRemedies } from '../components/TripRemedies';
 import { WithRecord } from '../components/WithRecord';
-import { useLeave } from '../hooks/useLeave';
 
 function Background({ supportCase }: { supportCase: SupportCase }) {
   const { userId, bookingId, report, kind } = supportCase;

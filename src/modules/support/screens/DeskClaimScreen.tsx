@@ -5,6 +5,7 @@ import { ClaimSummary } from '@/components/Claim/ClaimSummary';
 import { Row } from '@/components/Layout/Layout';
 import { LoadedPage } from '@/components/Loaded/LoadedPage';
 import { PlainPage } from '@/components/Page/PlainPage';
+import { useLeave } from '@/hooks/useLeave';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { ClaimButtons } from '../components/ClaimButtons';
@@ -12,7 +13,6 @@ import { Parties, sidesOf } from '../components/Parties';
 import { TripRow } from '../components/rows';
 import { TripFile } from '../components/TripFile';
 import { WithRecord } from '../components/WithRecord';
-import { useLeave } from '../hooks/useLeave';
 
 export function DeskClaimScreen({ route }: ScreenProps<'DeskClaim'>) {
   const { t } = useTranslation(['claims', 'support']);

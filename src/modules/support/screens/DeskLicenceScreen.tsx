@@ -12,13 +12,13 @@ import { PlainPage } from '@/components/Page/PlainPage';
 import { PrivatePhoto } from '@/components/Photo/Photo';
 import { countryName } from '@/helpers/countryName';
 import { useFormat } from '@/hooks/useFormat';
+import { useLeave } from '@/hooks/useLeave';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/routes';
 import { DeskButton } from '../components/DeskButton';
 import { Fact } from '../components/Fact';
 import { LicenceBadge } from '../components/LicenceBadge';
 import { OwnCaseNote } from '../components/Parties';
-import { useLeave } from '../hooks/useLeave';
 
 const detailsOf = (licence: Licence) =>
   pick(licence, ['number', 'country', 'expiry', 'photoUrl']);

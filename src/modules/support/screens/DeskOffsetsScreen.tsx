@@ -8,11 +8,11 @@ import { ListPage } from '../components/ListPage';
 
 function MonthRow({ item: { id, grams, trips } }: { item: OffsetMonth }) {
   const { t } = useTranslation(['support', 'common']);
-  const { number, time } = useFormat();
+  const { number, day } = useFormat();
   return (
     <ListRow
       icon="leaf-outline"
-      title={time(Date.parse(`${id}-01`), 'UTC', 'month')}
+      title={day(`${id}-01`, 'month')}
       detail={t('common:person.trips', { count: trips })}
       aside={
         <Text variant="heading" colour="brandText">

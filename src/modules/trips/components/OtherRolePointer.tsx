@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sumBy } from 'es-toolkit';
+import { otherParty } from '@domain/threads';
 import { shortCount } from '@/components/Badge/CountBadge';
 import { Callout } from '@/components/Callout/Callout';
 import { useRole } from '@/hooks/useMe';
@@ -10,7 +11,7 @@ import { useTripGroup } from '../hooks/useTripGroups';
 export function OtherRolePointer() {
   const { t } = useTranslation('trips');
   const [role, setRole] = useRole();
-  const other = role === 'host' ? 'renter' : 'host';
+  const other = otherParty(role);
   const count = sumBy(
     [useTripGroup('upcoming', other), useTripGroup('active', other)],
     group => group.data?.length ?? 0,

@@ -5,6 +5,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { partyOf } from '@domain/booking/moves';
 import { carName } from '@domain/format';
 import type { Booking, Party } from '@domain/records/trips';
+import { otherParty } from '@domain/threads';
 import { TripStatusBadge } from '@/components/Badge/TripStatusBadge';
 import { IconButton } from '@/components/Button/IconButton';
 import { Card } from '@/components/Card/Card';
@@ -35,7 +36,7 @@ function TripPage({ booking, party }: { booking: Booking; party: Party }) {
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
   const { car, status } = booking;
-  const other = party === 'host' ? 'renter' : 'host';
+  const other = otherParty(party);
   // Cancel is at the foot of the page, and what follows from it is at the top.
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
