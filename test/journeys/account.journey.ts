@@ -2,17 +2,22 @@ import { MINUTE } from '@domain/time';
 import {
   acceptTerms,
   askForCode,
-  field,
   fillLicence,
-  heading,
   mailedCode,
 } from '../support/account';
-import { expect, setPhone, shown, tap, test } from '../support/journey';
+import {
+  expect,
+  field,
+  heading,
+  phoneStorage,
+  setPhone,
+  shown,
+  tap,
+  test,
+} from '../support/journey';
 
 const expectTab = (page, name) =>
   expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
-
-const keptOn = page => page.evaluate(() => JSON.stringify(localStorage));
 
 async function signOut(page) {
   await tap(page, /Profile/, 'tab');
@@ -82,9 +87,11 @@ test('sign-in: a newcomer joins by code, stays signed in, and leaves nothing beh
 
   await page.reload();
   await expectTab(page, 'Home');
-  expect(await keptOn(page)).toContain('Ana Silva');
+  expect(await phoneStorage(page)).toContain('Ana Silva');
   await signOut(page);
-  await expect.poll(() => keptOn(page)).not.toMatch(/silva|ana@|555-?0123/i);
+  await expect
+    .poll(() => phoneStorage(page))
+    .not.toMatch(/silva|ana@|555-?0123/i);
   expect((await world.observe()).installations).toEqual({});
 });
 

@@ -6,10 +6,16 @@ import {
   reprice,
   truckOnOffer,
 } from '../support/bookingSteps';
-import { expect, setPhone, shown, tap, test } from '../support/journey';
+import {
+  button,
+  expect,
+  line,
+  setPhone,
+  shown,
+  tap,
+  test,
+} from '../support/journey';
 
-const line = (page, name) => page.getByRole('group', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const expectTrip = page => expect(page).toHaveURL(/\/trips\/\w+/);
 
 const charges = async world =>

@@ -1,6 +1,5 @@
 import { HOUR } from '@domain/time';
-import { field } from '../support/account';
-import { expect, shown, tap, test } from '../support/journey';
+import { expect, field, shown, tap, test } from '../support/journey';
 
 const paris = { lat: 48.8566, lng: 2.3522 };
 

@@ -4,19 +4,24 @@ import { HOUR, MINUTE, SECOND } from '@domain/time';
 import {
   atCheckIn,
   enterReadings,
-  field,
   onActiveTrip,
   photographCar,
   photoTiles,
 } from '../support/handover';
-import { expect, setPhone, shown, tap, test } from '../support/journey';
+import {
+  button,
+  expect,
+  field,
+  phoneStorage,
+  setPhone,
+  shown,
+  stored,
+  tap,
+  test,
+} from '../support/journey';
 
-const stored = (world, booking) => world.db.need('bookings', booking.id);
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const commandsOf = async world =>
   (await world.observe()).commands.map(command => command.kind);
-const phoneStorage = page =>
-  page.evaluate(() => JSON.stringify({ ...localStorage }));
 
 test('acceptance 8: no Check-in until 30 minutes before the start', async ({
   world,

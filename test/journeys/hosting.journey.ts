@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DAY, HOUR } from '@domain/time';
 import { startInMarch } from '../support/hosting';
-import { expect, shown, tap, test } from '../support/journey';
-
-const line = (page, name) => page.getByRole('group', { name, exact: true });
+import { expect, line, shown, tap, test } from '../support/journey';
 
 test('request: a host accepts one and declines one, and the renter sees each', async ({
   world,

@@ -2,10 +2,9 @@ import { range } from 'es-toolkit';
 import { formatTime } from '@domain/format';
 import { addDays, dayOf, dayRange } from '@domain/zones';
 import { HOUR } from '@domain/time';
-import { expect, shown, tap, test } from '../support/journey';
+import { expect, field, shown, tap, test } from '../support/journey';
 
 const zone = 'America/Los_Angeles';
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function fill(page, values) {
   for (const [name, text] of Object.entries(values)) {

@@ -1,9 +1,8 @@
 import { paths } from '@domain/paths';
 import { claimedTrip, claimMoney, settledAt } from '../support/claims';
 import { addAgent, licenceShown, pendingDriver } from '../support/desk';
-import { expect, shown, tap, test } from '../support/journey';
+import { expect, sees, shown, tap, test } from '../support/journey';
 
-const sees = (page, text) => expect(shown(page, text)).toBeVisible();
 const write = (page, name, text) =>
   page.getByRole('textbox', { name }).fill(text);
 

@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { paths } from '@domain/paths';
 import { DAY, HOUR } from '@domain/time';
-import { expect, shown, tap, test } from '../support/journey';
-
-const stored = (world, booking) => world.db.need('bookings', booking.id);
+import { expect, shown, stored, tap, test } from '../support/journey';
 
 test('acceptance 12: cancelling 48 h ahead refunds everything', async ({
   world,

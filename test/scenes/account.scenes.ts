@@ -3,12 +3,17 @@ import { dayOf } from '@domain/zones';
 import {
   acceptTerms,
   askForCode,
-  field,
   fillLicence,
-  heading,
   mailedCode,
 } from '../support/account';
-import { expect, setPhone, shown, tap } from '../support/journey';
+import {
+  expect,
+  field,
+  heading,
+  setPhone,
+  shown,
+  tap,
+} from '../support/journey';
 import { scene } from '../support/scene';
 
 /** Shows the page once that text is on it. */

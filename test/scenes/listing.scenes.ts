@@ -1,8 +1,7 @@
 import { addDays, dayOf } from '@domain/zones';
-import { expect, setPhone, shown, tap } from '../support/journey';
+import { expect, field, setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const weekdays = [{ weekdays: [1, 2, 3, 4, 5], from: 480, to: 1080 }];
 
 scene('a first listing', async ({ world, open, show }) => {

@@ -1,16 +1,15 @@
 import { paths } from '@domain/paths';
 import { DAY, MINUTE } from '@domain/time';
-import { expect, setPhone, shown, tap } from '../support/journey';
+import { sees, setPhone, tap } from '../support/journey';
 import { scene } from '../support/scene';
 
-const seen = (page, text) => expect(shown(page, text)).toBeVisible();
 const change = (world, ...update) =>
   world.db.transact(async tx => tx.update(...update));
 
 scene('threads', async ({ world, open, show }) => {
   const renter = await world.person();
   const page = await open(renter, 'messages');
-  await seen(page, 'No conversations yet');
+  await sees(page, 'No conversations yet');
   await show(page, 'messages-empty');
 
   await world.setClock(Date.now() - DAY);
@@ -35,14 +34,14 @@ scene('threads', async ({ world, open, show }) => {
     displayName: 'Maximiliana Featherstonehaugh-Cholmondeley',
   });
   await world.trip('requested', { renter, host: other });
-  await seen(page, 'Maximiliana');
+  await sees(page, 'Maximiliana');
   await show(page, 'messages-list');
 
   await tap(page, /Marcus Reed/);
-  await seen(page, 'Perfect, thanks');
+  await sees(page, 'Perfect, thanks');
   await show(page, 'messages-thread');
   await tap(page, /blue gate/);
-  await seen(page, 'Report this message');
+  await sees(page, 'Report this message');
   await show(page, 'messages-report');
   await tap(page, 'Cancel');
   await setPhone(page, { network: 'offline' });
@@ -51,7 +50,7 @@ scene('threads', async ({ world, open, show }) => {
   await show(page, 'messages-unsent');
   await setPhone(page, { network: 'online' });
   await page.getByRole('textbox').fill('Far too long. '.repeat(144));
-  await seen(page, '15 characters too long');
+  await sees(page, '15 characters too long');
   await show(page, 'messages-too-long');
 
   await tap(page, 'Back');
@@ -59,20 +58,20 @@ scene('threads', async ({ world, open, show }) => {
   await change(world, 'users', renter.id, {
     mutedUntil: world.now() + 4 * MINUTE,
   });
-  await seen(page, 'You can send more in');
+  await sees(page, 'You can send more in');
   await show(page, 'messages-muted');
   await change(world, 'users', renter.id, { blockedIds: [other.id] });
-  await seen(page, 'You blocked');
+  await sees(page, 'You blocked');
   await show(page, 'messages-blocked');
   await change(world, 'profiles', other.id, { deleted: true, displayName: '' });
-  await seen(page, 'has deleted their account');
+  await sees(page, 'has deleted their account');
   await show(page, 'messages-deleted');
 });
 
 scene('notices', async ({ world, open, show }) => {
   const host = await world.person({ displayName: 'Marcus Reed' });
   const page = await open(host, 'inbox');
-  await seen(page, 'Nothing new');
+  await sees(page, 'Nothing new');
   await show(page, 'messages-inbox-empty');
 
   const { renter, booking } = await world.trip('completed', { host });
@@ -83,10 +82,10 @@ scene('notices', async ({ world, open, show }) => {
     booking,
     'I think I left my sunglasses in the door.',
   );
-  await seen(page, 'sunglasses');
+  await sees(page, 'sunglasses');
   await show(page, 'messages-inbox');
   await tap(page, 'Notification settings');
-  await seen(page, 'Urgent news');
+  await sees(page, 'Urgent news');
   await show(page, 'messages-settings');
 });
 
@@ -96,16 +95,16 @@ scene('reviews', async ({ world, open, show }) => {
   await tap(page, '4 stars', 'radio');
   await show(page, 'messages-review');
   await world.setClock(booking.completedAt + 11 * DAY);
-  await seen(page, 'Reviews have closed');
+  await sees(page, 'Reviews have closed');
   await show(page, 'messages-review-closed');
   await world.setClock(booking.completedAt);
   await page
     .getByRole('textbox')
     .fill('Clean, and the sofa went in with room to spare.');
   await tap(page, 'Send review');
-  await seen(page, 'Review sent');
+  await sees(page, 'Review sent');
   await show(page, 'messages-review-sealed');
   await world.review(host, booking, 5, 'Back early and spotless.');
-  await seen(page, 'spotless');
+  await sees(page, 'spotless');
   await show(page, 'messages-review-public');
 });

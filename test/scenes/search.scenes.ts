@@ -1,10 +1,8 @@
 import { cities } from '@dev/demo/catalogue/cities';
 import { MINUTE } from '@domain/time';
-import { expect, setPhone, shown, tap } from '../support/journey';
+import { expect, sees, setPhone, tap } from '../support/journey';
 import { scene } from '../support/scene';
 import { dragMap } from '../support/search';
-
-const until = (page, text) => expect(shown(page, text)).toBeVisible();
 
 scene('finding a car', async ({ world, open, show }) => {
   const host = await world.person();
@@ -20,16 +18,16 @@ scene('finding a car', async ({ world, open, show }) => {
     tx.update('vehicles', first.id, { ratingAvg: 4.8, ratingCount: 23 }),
   );
   const page = await open(await world.person());
-  await until(page, '7 cars available');
+  await sees(page, '7 cars available');
   await page.locator('img').first().waitFor({ state: 'attached' });
   await tap(page, 'Favourites');
-  await until(page, 'No favourites yet');
+  await sees(page, 'No favourites yet');
   await show(page, 'search-favourites-empty');
   await tap(page, 'Find a car');
   await page.getByRole('button', { name: 'Add to favourites' }).first().click();
   await show(page, 'search-home');
   await tap(page, 'Favourites');
-  await until(page, /total/);
+  await sees(page, /total/);
   await show(page, 'search-favourites');
   await tap(page, 'Back');
 
@@ -39,7 +37,7 @@ scene('finding a car', async ({ world, open, show }) => {
   await dragMap(page, 20);
   await show(page, 'search-map-chosen');
   await tap(page, '3 cars');
-  await until(page, '3 cars at this spot');
+  await sees(page, '3 cars at this spot');
   await show(page, 'search-map-spot');
   await tap(page, 'Close');
   await tap(page, 'Back');
@@ -53,7 +51,7 @@ scene('finding a car', async ({ world, open, show }) => {
   await tap(page, 'Delivers to me', 'switch');
   await show(page, 'search-filters', { tall: 1150 });
   await tap(page, 'Show cars');
-  await until(page, 'No cars here for these times');
+  await sees(page, 'No cars here for these times');
   await show(page, 'search-empty');
 });
 
@@ -75,15 +73,15 @@ scene('choosing a place, in French', async ({ world, open, show }) => {
     locale: 'fr-FR',
     phone: { location: 'denied' },
   });
-  await until(page, 'Où vous faut-il une voiture');
+  await sees(page, 'Où vous faut-il une voiture');
   await show(page, 'search-denied');
 
   await tap(page, 'Choisir un lieu');
   await page.getByRole('textbox', { name: 'Ville' }).fill('jak');
-  await until(page, 'Indonésie');
+  await sees(page, 'Indonésie');
   await show(page, 'search-places');
   await tap(page, /^Jakarta Jakarta/);
-  await until(page, 'Sprinter');
+  await sees(page, 'Sprinter');
   await show(page, 'search-home-long', { tall: 1050 });
 
   await tap(page, 'Où, Jakarta');
@@ -98,13 +96,13 @@ scene('pinning an address', async ({ world, open, show }) => {
   });
   await tap(page, /^Deliver it to me/, 'radio');
   await tap(page, 'Confirm place');
-  await until(page, 'Drop the pin first');
+  await sees(page, 'Drop the pin first');
   await show(page, 'search-address-unfinished');
 
   await page.getByRole('textbox', { name: 'Address' }).fill('1 Broadway');
   await page.getByRole('textbox', { name: 'Town or city' }).fill('oakland');
   await tap(page, /^Oakland California/);
-  await until(page, 'outside the');
+  await sees(page, 'outside the');
   await show(page, 'search-address-outside');
 
   await tap(page, 'Map to place the pin on', 'group');
@@ -123,8 +121,8 @@ scene('another car at short notice', async ({ world, open, show }) => {
     note: 'Flat tyre.',
   });
   const page = await open(renter, `trips/${booking.id}`);
-  await until(page, 'Booking needs 1 h notice');
-  await until(page, 'Tesla Model 3');
+  await sees(page, 'Booking needs 1 h notice');
+  await sees(page, 'Tesla Model 3');
   await show(page, 'search-nearby', { tall: 1200 });
   await tap(page, /^Tesla Model 3/);
   await expect(page).toHaveURL(`cars/${other.id}`);

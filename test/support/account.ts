@@ -1,10 +1,4 @@
-import { expect, tap } from './journey';
-
-export const field = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
-
-export const heading = (page, name) =>
-  page.getByRole('heading', { name, exact: true });
+import { expect, field, tap } from './journey';
 
 export async function askForCode(page, email) {
   await field(page, 'E-mail').fill(email);

@@ -1,5 +1,5 @@
 import { paths } from '@domain/paths';
-import { expect, tap } from './journey';
+import { expect, field, tap } from './journey';
 
 const sides = ['Front', 'Back', 'Left side', 'Right side'];
 
@@ -12,9 +12,6 @@ export async function photographCar(page) {
     await expect(photoTiles(page, 'Add a photo')).toHaveCount(3 - index);
   }
 }
-
-export const field = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 
 export async function enterReadings(page, odometer, level) {
   await field(page, 'Odometer').fill(odometer);

@@ -18,6 +18,21 @@ export const tap = (page, name, role = 'button') =>
 export const shown = (page, text) =>
   page.getByText(text).filter({ visible: true }).first();
 
+export const sees = (page, text) => expect(shown(page, text)).toBeVisible();
+
+const byRole = role => (page, name) =>
+  page.getByRole(role, { name, exact: true });
+export const button = byRole('button');
+export const field = byRole('textbox');
+export const heading = byRole('heading');
+export const line = byRole('group');
+
+/** All that the app keeps on the phone, as one text. */
+export const phoneStorage = page =>
+  page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+export const stored = (world, booking) => world.db.need('bookings', booking.id);
+
 export const test = base.extend({
   // Each worker has a stack to itself, because a journey moves its clock.
   stack: [
@@ -79,9 +94,9 @@ export const test = base.extend({
         const note = text => expectedErrors?.test(text) || errors.push(text);
         page.on(
           'console',
-          line =>
-            line.type() === 'error' &&
-            note(`${line.text()} ${line.location().url}`),
+          entry =>
+            entry.type() === 'error' &&
+            note(`${entry.text()} ${entry.location().url}`),
         );
         page.on('pageerror', error => note(error.stack));
         await page.goto(`/${path}`);
