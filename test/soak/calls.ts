@@ -77,8 +77,19 @@ function underRules({ soak, step, actor }, verb, collection, id, operate) {
 }
 
 /** Reads a document as the app does, through the rules. */
-export const read = (turn, collection, id) =>
-  underRules(turn, 'read', collection, id, getDoc);
+export async function read(turn, collection, id) {
+  let snapshot;
+  const outcome = await underRules(
+    turn,
+    'read',
+    collection,
+    id,
+    async reference => {
+      snapshot = await getDoc(reference);
+    },
+  );
+  return snapshot && !snapshot.exists() ? 'absent' : outcome;
+}
 
 /** Writes these fields as the app does, through the rules, and fires any trigger. */
 export const write = (turn, collection, fields) =>

@@ -25,7 +25,15 @@ const declines = {
   'payments.refund': 'refundDeclined',
   'payments.release': 'releaseDeclined',
 };
-const movesMoney = /createHold|capture|release|refund|payOut/;
+
+/** Outages mostly follow the orders that would cost money if they were sent again. */
+const outageShares = {
+  'payments.refund': 1,
+  'payments.payOut': 1,
+  'payments.release': 0.3,
+  'payments.capture': 0.1,
+  'payments.createHold': 0.1,
+};
 
 /** The moment that a stand-in receives a call. */
 function deliver(soak, invocation, name, send, request) {
@@ -65,7 +73,7 @@ async function callGateway(soak, invocation, name, send, request) {
   });
 
   // It begins at the worst moment: the processor has acted, and will forget the key.
-  if (movesMoney.test(name) && suffers('outage')) {
+  if (luck.chance(outageShares[name] ?? 0) && suffers('outage')) {
     soak.outageEnds = soak.now() + luck.wait(25 * HOUR, 40 * HOUR);
     throw noAnswer;
   }

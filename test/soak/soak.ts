@@ -86,9 +86,9 @@ function nextPause({ luck, now, outageEnds }) {
   if (now() < outageEnds) {
     return luck.wait(2 * HOUR, 16 * HOUR);
   }
-  return luck.chance(0.025)
+  return luck.chance(0.012)
     ? luck.wait(8 * HOUR, 3 * DAY)
-    : luck.wait(3 * MINUTE, 2 * HOUR);
+    : luck.wait(MINUTE, 2.5 * HOUR);
 }
 
 async function takeSteps(soak, steps, onProgress) {

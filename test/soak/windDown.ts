@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@domain/time';
 import { call, sweep } from './calls';
 import { join } from './cast';
+import { mustEnd } from './checks/settled';
 import { REASON } from './moves/desk';
 import { atStage, isIn } from './moves/rows';
 
@@ -40,7 +41,10 @@ export async function windDown(soak, step) {
         });
       }
     }
-    if (timeline.isIdle() && records.all('jobs').length === 0) {
+    if (
+      timeline.isIdle() &&
+      !records.all('jobs').some(job => mustEnd(job, records))
+    ) {
       return;
     }
     await timeline.after(DAY);

@@ -66,7 +66,7 @@ function checkSearchCounts({ records }, compare) {
     totals(offered.flatMap(searchCellsOf)),
   );
   for (const { id, hostId, hidden } of offered) {
-    const suspended = records.get('users', hostId)?.suspended;
+    const suspended = records.get('users', hostId)?.suspended ?? false;
     compare(
       'standing of a car on offer',
       id,

@@ -25,7 +25,7 @@ export const carMoves = {
       3,
       self,
       (user, _now, { records }) =>
-        user.id.startsWith('host') &&
+        !user.isSupport &&
         records.all('vehicles').filter(isListed).length < CARS,
     ),
     play: (user, turn) => publish(turn, turn.soak.newId('car'), user.id),
@@ -40,7 +40,11 @@ export const carMoves = {
     turnaroundMinutes: soak.luck.pick([0, 30, 60]),
     weeklyUse: [{ weekdays: [soak.luck.whole(0, 6)], from: 480, to: 600 }],
   })),
-  'listing.delete': onCar(0.6, host, isListed),
+  'listing.delete': onCar(
+    0.7,
+    host,
+    car => isListed(car) && car.booked.length < 2,
+  ),
   'listing.block': {
     ...onCar(1, host, isListed),
     input: (car, turn) => ({

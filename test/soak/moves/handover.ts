@@ -11,7 +11,8 @@ const hoursLate = [26, 5, 3, 2, 1, 0];
 const isAtTheCar = (trip, now) =>
   trip.status === 'confirmed' &&
   habit(trip, 0) > 0 &&
-  now > trip.start - 35 * MINUTE;
+  now > trip.start - 35 * MINUTE &&
+  now < trip.end + 5 * MINUTE;
 const isBack = (trip, now) =>
   trip.status === 'active' &&
   now > trip.end + (hoursLate[habit(trip, 1)] ?? -3) * HOUR;
@@ -50,7 +51,7 @@ export const handoverMoves = {
   'trip.checkIn': onTrip(25, renter, isAtTheCar, inspection('checkin')),
   'trip.correctReadings': onTrip(2, renter, justBegan, readings),
   'trip.command': onTrip(
-    8,
+    12,
     renter,
     isOutWith('connected'),
     (_trip, { soak }) => ({

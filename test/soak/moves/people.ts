@@ -3,11 +3,12 @@ import { reviewRoles } from '@domain/reviews';
 import { DAY } from '@domain/time';
 import { tokenise } from '@dev/standIns/cardTokens';
 import { write } from '../calls';
-import { photos } from '../cast';
+import { castSizes, join, photos } from '../cast';
 import {
   always,
   cardOf,
   everyone,
+  isIn,
   onAccount,
   onReview,
   onThread,
@@ -35,7 +36,25 @@ const needsLicence = (user, now) =>
   user.licence?.status === 'rejected' || user.licence?.expiry <= dayAt(now);
 const isRecent = (trip, now) => now < trip.end + DAY;
 
+const roleOf = id => id.split('-')[0];
+const hasVacancy = ({ id }, _now, soak) =>
+  everyone(soak).filter(other => roleOf(other) === roleOf(id)).length <
+  castSizes[roleOf(id)];
+
+const tripsAhead = (user, { soak }) => ({
+  shown: soak.records
+    .all('bookings')
+    .filter(isIn('requested', 'confirmed'))
+    .filter(trip => parties(trip).includes(user.id))
+    .map(({ id }) => ({ id, refund: 0 })),
+});
+
 export const peopleMoves = {
+  'account.delete': own(1, user => !user.isSupport, tripsAhead),
+  'join in a leaver’s place': {
+    ...own(3, hasVacancy),
+    play: ({ id }, { soak }) => join(soak, roleOf(id)).then(() => 'accepted'),
+  },
   'account.submitLicence': own(0.8, always, licence),
   'account.submitLicence anew': {
     ...own(3, needsLicence, licence),

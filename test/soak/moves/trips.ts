@@ -65,7 +65,7 @@ const anyoneElse = (car, soak) =>
   everyone(soak).filter(id => id !== car.hostId);
 
 export const tripMoves = {
-  'trip.book': onCar(30, anyoneElse, isIn('active'), plan),
+  'trip.book': onCar(26, anyoneElse, isIn('active'), plan),
   'trip.accept': onTrip(5, host, isIn('requested')),
   'trip.decline': onTrip(1, host, isIn('requested'), withNote),
   'trip.cancel': onTrip(
