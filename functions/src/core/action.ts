@@ -1,3 +1,4 @@
+import { cloneDeepWith } from 'es-toolkit';
 import type Joi from 'joi';
 import type { ActionName, InputOf, OutputOf, RefusalCode } from '@domain/api';
 import type { User } from '@domain/records/people';
@@ -47,6 +48,11 @@ export function refuseIf(refusal: Refusal | RefusalCode | null | false) {
   }
 }
 
+// Half an emoji, as cutting a text short can leave, is not valid UTF-8, and
+// Firestore would fail every try at storing it.
+const wellFormed = (value: unknown) =>
+  typeof value === 'string' ? value.replace(/\p{Cs}/gu, '\ufffd') : undefined;
+
 /** The clean value, or a refusal that names the field at fault. */
 export function checked<Value>(schema: Joi.Schema<Value>, raw: unknown): Value {
   const { value, error } = schema.validate(raw, { presence: 'required' });
@@ -54,5 +60,5 @@ export function checked<Value>(schema: Joi.Schema<Value>, raw: unknown): Value {
     const field = error.details[0]?.path.join('.').slice(0, 60) ?? '';
     throw new Refused('invalidInput', { field });
   }
-  return value;
+  return cloneDeepWith(value, wellFormed);
 }
