@@ -78,7 +78,9 @@ async function start() {
       ]);
     },
   );
-  setInterval(() => sweep().catch(console.error), 20 * SECOND);
+  const sweepNow = () => sweep().catch(console.error);
+  void sweepNow();
+  setInterval(sweepNow, 20 * SECOND);
   console.log(`Kerbkey is at ${url}`);
   console.log(
     `A wide window shows the dev panel beside the app, a narrow one the app alone, and ${url}/panel the panel alone. Ctrl-C stops everything.`,

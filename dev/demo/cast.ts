@@ -35,6 +35,12 @@ export function drawAhead(world: World) {
   );
 }
 
+export const allNotices = (on: boolean) => ({
+  pushTrips: on,
+  pushMessages: on,
+  mailUrgent: on,
+});
+
 async function join(
   world: World,
   id: string,
@@ -47,6 +53,8 @@ async function join(
       ownerId: id,
       purpose: 'avatar',
     }),
+    // Pushing and mailing months of notices would be a fifth of the work.
+    noticeSettings: allNotices(id in newcomers),
     isSupport: id === demoAccounts.support,
     licence: {
       ...licence,

@@ -44,25 +44,30 @@ export async function setOff(
   });
 }
 
-/** A whole trip, returned in good time. */
-export async function drive(
+/** Checks out in good time. */
+export async function bringBack(
+  world: World,
+  booking: Booking,
+  car: ListedCar,
+  fuelPct = 90,
+) {
+  const { start, end } = booking;
+  const driven = Math.round(((end - start) / HOUR) * KM_AN_HOUR_BOOKED);
+  await world.setClock(end - 12 * MINUTE);
+  return world.checkOut(booking, {
+    art: car.art,
+    odometerKm: odometerAt(car, start) + driven,
+    fuelPct,
+  });
+}
+
+export const drive = async (
   world: World,
   renter: Person,
   car: ListedCar,
   span: Span,
-  fuelPct = 90,
-) {
-  const booking = await setOff(world, renter, car, span);
-  const driven = Math.round(
-    ((span.end - span.start) / HOUR) * KM_AN_HOUR_BOOKED,
-  );
-  await world.setClock(span.end - 12 * MINUTE);
-  return world.checkOut(booking, {
-    art: car.art,
-    odometerKm: odometerAt(car, span.start) + driven,
-    fuelPct,
-  });
-}
+  fuelPct?: number,
+) => bringBack(world, await setOff(world, renter, car, span), car, fuelPct);
 
 export async function reviewEachOther(
   world: World,

@@ -1,16 +1,25 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { DAY } from '@domain/time';
 import type { World } from '../world/world';
-import { addCast } from './cast';
+import { addCast, allNotices } from './cast';
 import { demoAccounts, people } from './catalogue/people';
-import { HISTORY, playHistory } from './history';
+import { BETWEEN_ROUNDS, playHistory, ROUNDS } from './history';
 import { passUntil } from './passUntil';
 import { deskStories } from './stories/desk';
 import { hostStories } from './stories/host';
 import { playOutages } from './stories/outages';
-import { renterStories } from './stories/renter';
+import { earlierStories, renterStories } from './stories/renter';
 
 const LEFT_UNREAD = 3;
+
+async function switchNoticesOn(world: World) {
+  const users = await world.all('users');
+  await world.db.transact(async tx =>
+    users.forEach(({ id }) =>
+      tx.update('users', id, { noticeSettings: allNotices(true) }),
+    ),
+  );
+}
 
 async function tidyInboxes(world: World) {
   const notices = sortBy(await world.all('notices'), ['createdAt']);
@@ -33,15 +42,21 @@ async function tidyMailbox(world: World) {
 }
 
 /** Plays months of a small marketplace through the real actions, up to the present. */
-export async function seedDemo(world: World) {
+export async function seedDemo(world: World, rounds = ROUNDS) {
   const now = Date.now();
-  await world.setClock(now - HISTORY - 14 * DAY);
+  await world.setClock(now - (rounds + 1) * BETWEEN_ROUNDS);
   const cast = await addCast(world);
-  await playHistory(world, cast, now);
-  for (const story of [...renterStories, ...hostStories, ...deskStories]) {
-    await story(world, cast, now);
+  async function play(stories: typeof renterStories, until: number) {
+    for (const story of stories) {
+      await story(world, cast, now);
+    }
+    await passUntil(world, until);
   }
-  await passUntil(world, now);
+
+  await playHistory(world, cast, now, rounds);
+  await play(earlierStories, now - 5 * DAY);
+  await switchNoticesOn(world);
+  await play([...renterStories, ...hostStories, ...deskStories], now);
   await playOutages(world, cast, now);
   await world.setClock(Date.now());
   await Promise.all([tidyInboxes(world), tidyMailbox(world)]);

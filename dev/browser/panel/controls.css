@@ -72,6 +72,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
+  justify-content: end;
   gap: 4px 6px;
 
   > :first-child {

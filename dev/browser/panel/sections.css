@@ -40,7 +40,7 @@
 
 .accounts {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(172px, 1fr));
   gap: 8px;
   margin: 4px 0;
 

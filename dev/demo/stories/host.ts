@@ -18,11 +18,12 @@ async function checkOutToReview(
 }
 
 async function outNow(world: World, { maya, theo, carOf }: Cast, now: number) {
+  const car = carOf(maya, 'Prius');
   const trip = await setOff(
     world,
     theo,
-    carOf(maya, 'Prius'),
-    hoursFrom(atHour(carOf(maya, 'Prius'), now - DAY, 10), 96),
+    car,
+    hoursFrom(atHour(car, now - DAY, 10), 96),
   );
   await talk(
     world,

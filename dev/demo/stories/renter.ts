@@ -30,7 +30,7 @@ async function reviewed(
     [maya, 'Thank you, Nora. Come back any time.'],
   );
   await nora.call('thread.read', { bookingId: trip.id, upTo: world.now() });
-  await reviewEachOther(world, trip, 0);
+  await reviewEachOther(world, trip, 4);
 }
 
 async function awaitingReview(
@@ -68,7 +68,7 @@ async function claimToAnswer(
     world,
     nora,
     car,
-    hoursUntil(nextQuarterHour(now - 20 * HOUR), 24),
+    hoursUntil(nextQuarterHour(now - 26 * HOUR), 24),
     55,
   );
   await world.setClock(now - 5 * HOUR);
@@ -133,11 +133,11 @@ async function readyForCheckIn(
   );
 }
 
-/** The demo renter's trips, one in each state. */
+/** The demo renter's trips of about a week ago. */
+export const earlierStories = [reviewed, awaitingReview, refunded];
+
+/** What the demo renter has in hand. */
 export const renterStories = [
-  reviewed,
-  awaitingReview,
-  refunded,
   claimToAnswer,
   daysAhead,
   requested,
