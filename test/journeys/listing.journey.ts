@@ -2,7 +2,14 @@ import { range } from 'es-toolkit';
 import { formatTime } from '@domain/format';
 import { addDays, dayOf, dayRange } from '@domain/zones';
 import { HOUR } from '@domain/time';
-import { expect, field, shown, tap, test } from '../support/journey';
+import {
+  expect,
+  field,
+  phoneStorage,
+  shown,
+  tap,
+  test,
+} from '../support/journey';
 
 const zone = 'America/Los_Angeles';
 
@@ -125,6 +132,25 @@ test('listing: a draft survives a reload, and is saved or discarded', async ({
     turnaroundMinutes: 30,
     photoUrls: [...car.photoUrls].reverse(),
   });
+});
+
+test('listing: a typed address is not dropped unasked, and no lockbox code is kept', async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.person(), 'listings/new');
+  await tap(page, /^Address:/);
+  await field(page, 'Address').fill('250 Valencia Street');
+  await tap(page, 'Close');
+  await tap(page, 'Keep editing');
+  await expect(field(page, 'Address')).toHaveValue('250 Valencia Street');
+  await tap(page, 'Close');
+  await tap(page, 'Leave');
+
+  await tap(page, /^Lockbox/, 'radio');
+  await fill(page, { 'Lockbox code': 'XK4821', Make: 'Ford' });
+  await expect.poll(() => phoneStorage(page)).toContain('Ford');
+  expect(await phoneStorage(page)).not.toContain('XK4821');
 });
 
 test('listing: a copy becomes a second car, and the first is deleted', async ({

@@ -96,9 +96,12 @@ test('notices: a banner shows only news, and a tap opens the trip', async ({
     .toEqual([]);
   expect(await banner(page).count()).toBe(0);
 
+  await tap(page, /^Sent while the thread is open/);
+  await page.getByRole('dialog').waitFor();
   await host.call('trip.accept', { bookingId: booking.id });
   await banner(page).click();
   await expect(page).toHaveURL(`/${paths.trip(booking.id)}`);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('notices: with notifications denied, the inbox and settings still work', async ({
