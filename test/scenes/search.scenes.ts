@@ -1,4 +1,4 @@
-import { cities } from '@dev/demo/catalogue/cities';
+import { demoCars } from '@dev/demo/catalogue/cities';
 import { MINUTE } from '@domain/time';
 import { expect, sees, setPhone, tap } from '../support/journey';
 import { scene } from '../support/scene';
@@ -7,7 +7,7 @@ import { dragMap } from '../support/search';
 scene('finding a car', async ({ world, open, show }) => {
   const host = await world.person();
   const [first] = await Promise.all(
-    cities[0].cars
+    demoCars
       .slice(0, 5)
       .map(({ terms, art }) => world.car(host, { ...terms, art })),
   );
@@ -113,7 +113,7 @@ scene('pinning an address', async ({ world, open, show }) => {
 
 scene('another car at short notice', async ({ world, open, show }) => {
   const { host, renter, booking } = await world.trip('confirmed');
-  const { terms, art } = cities[0].cars[0];
+  const { terms, art } = demoCars[0];
   const other = await world.car(await world.person(), { ...terms, art });
   await world.setClock(booking.start - 20 * MINUTE);
   await host.call('trip.cancelAsHost', {
