@@ -7,6 +7,9 @@ service cloud.firestore {
     function stored(collection, id) {
       return get(/databases/$(database)/documents/$(collection)/$(id)).data;
     }
+    function isStored(collection, id) {
+      return exists(/databases/$(database)/documents/$(collection)/$(id));
+    }
     // Fails for a deleted account, whose token may live another hour.
     function me() {
       return stored('users', request.auth.uid);
@@ -38,8 +41,11 @@ service cloud.firestore {
     function changesOnly(fields) {
       return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
     }
-    function isText(value, least, most) {
-      return value is string && value.trim().size() >= least && value.size() <= most;
+    function fits(value, most) {
+      return value is string && value.size() <= most;
+    }
+    function isId(value) {
+      return value.matches('[A-Za-z0-9_-]{1,200}');
     }
     function isWhole(value, least, most) {
       return value is int && value >= least && value <= most;
@@ -94,8 +100,45 @@ service cloud.firestore {
       allow read: if isUser(resource.data.hostId);
     }
     // A draft may be unfinished. No other user reads it, and the server checks
-    // every value before it publishes one.
+    // every value before it publishes one, so only its size is bounded here.
     match /listings/{id} {
+      function isBounded(d) {
+        return fits(d.get('make', ''), 60) && fits(d.get('model', ''), 60)
+          && fits(d.get('address', ''), 200) && fits(d.get('description', ''), 1000)
+          && fits(d.get('type', ''), 60) && fits(d.get('plate', ''), 60)
+          && fits(d.get('fuel', ''), 60) && fits(d.get('transmission', ''), 60)
+          && fits(d.get('currency', ''), 60) && fits(d.get('accessMethod', ''), 60)
+          && (d.get('lockboxCode', null) == null || fits(d.lockboxCode, 60))
+          && d.get('year', 0) is int && d.get('seats', 0) is int
+          && d.get('priceHour', 0) is int && d.get('priceDay', 0) is int
+          && d.get('minHours', 0) is int && d.get('turnaroundMinutes', 0) is int
+          && d.get('deliveryFee', 0) is int && d.get('deliveryRadiusKm', 0) is number
+          && d.get('lat', 0) is number && d.get('lng', 0) is number
+          && d.get('instantBook', true) is bool && d.get('deliveryEnabled', true) is bool
+          && areIds(d.get('photoUrls', []), 0, 20)
+          && areHouseRules(d.get('houseRules', []))
+          && areWeeklyUses(d.get('weeklyUse', []));
+      }
+      function areHouseRules(lines) {
+        return lines.size() <= 12 && lines.join('').size() <= 12 * 200;
+      }
+      function isUse(use) {
+        return use.size() == 3 && use.to - use.from is int
+          && use.weekdays.size() <= 7 && use.weekdays.join('').size() <= 7;
+      }
+      // Rules have no loops, and a request may evaluate only 1,000 expressions.
+      function areWeeklyUses(uses) {
+        let n = uses.size();
+        return uses is list && n <= 8
+          && (n < 1 || isUse(uses[0])) && (n < 2 || isUse(uses[1]))
+          && (n < 3 || isUse(uses[2])) && (n < 4 || isUse(uses[3]))
+          && (n < 5 || isUse(uses[4])) && (n < 6 || isUse(uses[5]))
+          && (n < 7 || isUse(uses[6])) && (n < 8 || isUse(uses[7]));
+      }
+      // Under the id of another host's car, it would keep that host from editing.
+      function isOwnId() {
+        return !isStored('vehicles', id) || stored('vehicles', id).hostId == request.auth.uid;
+      }
       function isOwnDraft() {
         return isUser(incoming().hostId) && !me().suspended
           && incoming().id == id
@@ -106,11 +149,12 @@ service cloud.firestore {
             'minHours', 'instantBook', 'deliveryEnabled', 'deliveryRadiusKm',
             'deliveryFee', 'accessMethod', 'lockboxCode', 'weeklyUse',
             'turnaroundMinutes'
-          ]);
+          ])
+          && isBounded(incoming());
       }
       allow get: if isAbsent();
-      allow read, delete: if isUser(resource.data.hostId);
-      allow create: if isOwnDraft();
+      allow read: if isUser(resource.data.hostId);
+      allow create: if isOwnDraft() && isId(id) && isOwnId();
       allow update: if isOwnDraft() && resource.data.hostId == incoming().hostId;
     }
 
@@ -141,6 +185,7 @@ service cloud.firestore {
           'fuelPct', 'createdAt'
         ])
         && incoming().id == id
+        && isId(id) && isId(incoming().bookingId)
         && suits(stored('bookings', incoming().bookingId))
         && areIds(incoming().photoUrls, 4, 12)
         && isWhole(incoming().odometerKm, 0, 2000000)
@@ -151,7 +196,11 @@ service cloud.firestore {
     // Claims
 
     match /claims/{id} {
-      allow get: if isAbsent();
+      // Reviews give a trip's id away, and whether it has a claim is private.
+      function mayKnowOf(tripId) {
+        return !isStored('bookings', tripId) || isParty(stored('bookings', tripId)) || isSupport();
+      }
+      allow get: if isAbsent() && mayKnowOf(id.split('_')[0]);
       allow read: if isAmong(resource.data.partyIds) || isSupport();
     }
     // A renter gets the marks of their own trip from a function.
@@ -183,7 +232,8 @@ service cloud.firestore {
     match /messages/{id} {
       function mayWriteIn(trip) {
         let other = stored('users', trip.renterId == request.auth.uid ? trip.hostId : trip.renterId);
-        return isParty(trip)
+        // Nobody writes to a deleted user, for whom `other` is an error.
+        return isParty(trip) && other != null
           && me().mutedUntil <= request.time.toMillis()
           // While a car is being handed over, both sides must be able to talk.
           && (trip.status in ['confirmed', 'active']
@@ -194,9 +244,9 @@ service cloud.firestore {
       allow create: if isUser(incoming().senderId)
         && hasExactly(incoming(), ['id', 'bookingId', 'senderId', 'text', 'sentAt'])
         && incoming().id == id
-        && areIds([id], 1, 1)
+        && isId(id) && isId(incoming().bookingId)
         && mayWriteIn(stored('bookings', incoming().bookingId))
-        && isText(incoming().text, 1, 2000)
+        && fits(incoming().text, 2000) && incoming().text.trim() != ''
         && incoming().sentAt == request.time;
     }
     match /threads/{id} {
@@ -225,7 +275,7 @@ service cloud.firestore {
         && id == incoming().bookingId + '_' + incoming().side
         && suits(stored('bookings', incoming().bookingId))
         && isWhole(incoming().stars, 1, 5)
-        && isText(incoming().comment, 0, 1000)
+        && fits(incoming().comment, 1000)
         && incoming().visibility == 'sealed'
         && incoming().createdAt == request.time;
     }

@@ -7,6 +7,7 @@ import {
 import { hasPassed } from '../licenceStanding';
 import { limits } from '../limits';
 import { addDays, type Day } from '../zones';
+import { wordsField } from './fields';
 
 // Joi's own case rules follow the phone's language, and Turkish has two i's.
 export const emailField = Joi.string()
@@ -16,12 +17,6 @@ export const emailField = Joi.string()
   .custom((email: string) => email.toLowerCase());
 
 export const localeField = Joi.string().pattern(/^(en|fr)(-[A-Z]{2})?$/);
-
-/** One line, without the unseen marks that hide text or turn it round. */
-const wordsField = Joi.string()
-  .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g, '')
-  .replace(/\s+/g, ' ')
-  .replace(/^ | $/g, '');
 
 export const nameField = wordsField.max(limits.name);
 

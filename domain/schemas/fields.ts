@@ -11,6 +11,12 @@ export const timeField = Joi.number().integer().min(0).max(YEAR_2200);
 /** Minor units. A total may be many times the highest price. */
 export const amountField = Joi.number().integer().min(0);
 
+/** One line, without the unseen marks that hide text or turn it round. */
+export const wordsField = Joi.string()
+  .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+  .replace(/\s+/g, ' ')
+  .replace(/^ | $/g, '');
+
 export const lineField = Joi.string().trim().max(limits.line);
 export const noteField = Joi.string().trim().max(limits.note);
 

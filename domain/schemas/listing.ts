@@ -16,12 +16,13 @@ import {
   lineField,
   noteField,
   pointFields,
+  wordsField,
 } from './fields';
 
 export const MOST_SEATS = 15;
-export const MOST_WEEKLY_USES = 14;
+export const MOST_WEEKLY_USES = 8;
 
-const name = lineField.max(limits.name);
+const name = wordsField.max(limits.name);
 const whole = (least: number, most: number) =>
   Joi.number().integer().min(least).max(most);
 const quarterOfDay = whole(0, 24 * 60 - 15).multiple(15);
