@@ -30,7 +30,11 @@ test('a claim filed after the renter has left is collected, and they are told', 
   const renter = await world.person(zofia);
   const support = await world.person({ isSupport: true });
   const { booking } = await world.trip('completed', { renter });
-  const sent = await world.message(renter, booking, 'Zofia here. I hit a post.');
+  const sent = await world.message(
+    renter,
+    booking,
+    'Zofia here. I hit a post.',
+  );
   const text = async () => (await world.db.need('messages', sent.id)).text;
   await deleteAccount(renter);
   expect(await text()).toBe(`${ERASED} here. I hit a post.`);

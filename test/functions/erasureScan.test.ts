@@ -95,7 +95,10 @@ test('after a deletion and its claim windows, nothing in the database tells who 
   await other.call('payout.connect', {});
   await leaver.call('installation.register', { token: 'phone' });
   await leaver.call('account.setAvatar', {
-    photoUrl: await world.picture('', { ownerId: leaver.id, purpose: 'avatar' }),
+    photoUrl: await world.picture('', {
+      ownerId: leaver.id,
+      purpose: 'avatar',
+    }),
   });
   const rented = await rent(leaver, other, support);
   const hosted = await host(leaver, other);
