@@ -27,14 +27,27 @@ const clockOf = memoize(
     }),
 );
 
-/** Milliseconds that the zone's clocks are ahead of UTC at that time. */
-export function zoneOffset(time: number, zone: string) {
+function askOffset(time: number, zone: string) {
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0, second = 0] = (
     clockOf(zone).format(time).match(/\d+/g) ?? []
   ).map(Number);
   // Some engines call midnight hour 24.
   const wall = Date.UTC(year, month - 1, day, hour % 24, minute, second);
   return wall - Math.floor(time / SECOND) * SECOND;
+}
+
+const midnightOffsetsOf = memoize((zone: string) =>
+  memoize((utcDay: number) => askOffset(utcDay * DAY, zone)),
+);
+
+/** Milliseconds that the zone's clocks are ahead of UTC at that time. */
+export function zoneOffset(time: number, zone: string) {
+  // Intl is slow on Hermes, and no clocks change twice in a day.
+  const atMidnight = midnightOffsetsOf(zone);
+  const day = Math.floor(time / DAY);
+  return atMidnight(day) === atMidnight(day + 1)
+    ? atMidnight(day)
+    : askOffset(time, zone);
 }
 
 export function toWallTime(time: number, zone: string): WallTime {

@@ -127,3 +127,14 @@ describe('editing a span', () => {
     );
   });
 });
+
+test('remembered offsets give the wall time that Intl gives', () =>
+  fc.assert(
+    fc.property(anyTime, anyZone, (time, timeZone) => {
+      const [hour, minute] = new Date(time)
+        .toLocaleTimeString('en-GB', { timeZone })
+        .split(':')
+        .map(Number);
+      expect(toWallTime(time, timeZone).minute).toBe(hour * 60 + minute);
+    }),
+  ));
