@@ -5,9 +5,8 @@ import {
   timesRefusal,
 } from '../booking/eligibility';
 import { distanceKm, type Point } from '../geo';
-import { policy } from '../policy';
 import type { Vehicle, VehicleType } from '../records/cars';
-import { HOUR, MINUTE, nextQuarterHour, type Span } from '../time';
+import type { Span } from '../time';
 
 /** Each is off while it is null or false. */
 export type Filters = {
@@ -39,15 +38,6 @@ export const WIDEST_RADIUS_KM = 400;
 
 export const widerRadius = (km: number) =>
   [USUAL_RADIUS_KM, 50, 100, 200, WIDEST_RADIUS_KM].find(step => step > km);
-
-const TIME_TO_PAY = 5 * MINUTE;
-
-/** The same times, or the closest to them that still give enough notice. */
-export function soonestBookable(times: Span, now: number): Span {
-  const earliest = nextQuarterHour(now + policy.notice + TIME_TO_PAY);
-  const start = Math.max(times.start, earliest);
-  return { start, end: Math.max(times.end, start + HOUR) };
-}
 
 /** What a renter is looking for. */
 export type Wish = {

@@ -2,11 +2,11 @@ import zoneAt from '@photostructure/tz-lookup';
 import { useMemo } from 'react';
 import { getTimeZone } from 'react-native-localize';
 import type { Point } from '@domain/geo';
-import { policy } from '@domain/policy';
-import { HOUR, type Span } from '@domain/time';
+import { timesToSearch } from '@domain/search/times';
+import type { Span } from '@domain/time';
 import type { Draft } from '@/store/drafts';
 import { useDraft } from './useDraft';
-import { useNow } from './useNow';
+import { useByNow } from './useNow';
 
 /** Where the renter is looking. With no name, it is where the phone is. */
 export type SearchPlace = Point & { name: string | null; timezone: string };
@@ -25,18 +25,11 @@ export const useSearchPlace = () => useDraft(placeDraft);
 export const useSearchZone = () =>
   useSearchPlace()[0]?.timezone ?? getTimeZone();
 
-/** When the renter wants a car: their choice while it can be booked, else soon. */
+/** When the renter wants a car. Its caller re-renders only when that changes. */
 export function useSearchTimes() {
   const [chosen, choose] = useDraft(timesDraft);
-  const earliest = useNow() + policy.notice;
-  const suggestedStart = Math.ceil(earliest / HOUR + 0.5) * HOUR;
-  const isUsable = chosen !== null && chosen.start >= earliest;
-  const times = useMemo<Span>(
-    () =>
-      isUsable
-        ? chosen
-        : { start: suggestedStart, end: suggestedStart + 3 * HOUR },
-    [chosen, isUsable, suggestedStart],
-  );
+  const start = useByNow(now => timesToSearch(chosen, now).start);
+  const end = useByNow(now => timesToSearch(chosen, now).end);
+  const times = useMemo(() => ({ start, end }), [start, end]);
   return [times, choose] as const;
 }

@@ -1,11 +1,13 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
+import { timesRefusal } from '@domain/booking/eligibility';
 import { vehicleTypes } from '@domain/records/cars';
 import { findCars, MOST_READS } from '@domain/search/findCars';
 import { sureMatches } from '@domain/search/progress';
 import { sortMatches } from '@domain/search/sorting';
-import { matchesAmong, noFilters, soonestBookable } from '@domain/search/wish';
-import { HOUR, MINUTE } from '@domain/time';
+import { soonestBookable, timesToSearch } from '@domain/search/times';
+import { matchesAmong, noFilters } from '@domain/search/wish';
+import { DAY, HOUR, MINUTE } from '@domain/time';
 import { carAt, countsOf, generateCity } from '../../bench/search/city';
 import { measureSearch, metered, searches } from '../../bench/search/measure';
 import { memoryIndex } from '../../bench/search/memoryIndex';
@@ -192,4 +194,33 @@ test('times too soon to book again move to the soonest that are not', () => {
     start: now + 75 * MINUTE,
     end: now + 135 * MINUTE,
   });
+});
+
+describe('the times searched for', () => {
+  const chosen = { start: now + HOUR, end: now + 3 * DAY };
+
+  test('a start that has come too near moves on, and the end stays', () => {
+    expect(timesToSearch(chosen, now)).toEqual(chosen);
+    expect(timesToSearch(chosen, now + 1)).toEqual({
+      ...chosen,
+      start: now + 75 * MINUTE,
+    });
+    expect(timesToSearch(chosen, chosen.end - 125 * MINUTE)).toEqual({
+      ...chosen,
+      start: chosen.end - HOUR,
+    });
+  });
+
+  test('a choice with no trip left in it gives way to the suggestion', () => {
+    const late = chosen.end - 124 * MINUTE;
+    expect(timesToSearch(chosen, late)).toEqual(timesToSearch(null, late));
+  });
+
+  test('they can always be booked', () =>
+    fc.assert(
+      fc.property(fc.integer({ min: now - DAY, max: now + 4 * DAY }), at => {
+        expect(timesRefusal(timesToSearch(chosen, at), at)).toBeNull();
+      }),
+      { seed: 6 },
+    ));
 });

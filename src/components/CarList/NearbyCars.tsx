@@ -1,12 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@domain/geo';
-import {
-  noFilters,
-  soonestBookable,
-  USUAL_RADIUS_KM,
-  type Wish,
-} from '@domain/search/wish';
+import { noFilters, USUAL_RADIUS_KM, type Wish } from '@domain/search/wish';
+import { soonestBookable } from '@domain/search/times';
 import type { Span } from '@domain/time';
 import { useOpenCar } from '@/hooks/useCar';
 import { useFormat } from '@/hooks/useFormat';
