@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { countFilters, noFilters } from '@domain/search/wish';
 import { Button } from '@/components/Button/Button';
 import { LookFurther } from '@/components/CarList/LookFurther';
-import { Column } from '@/components/Layout/Layout';
+import { Column, Row } from '@/components/Layout/Layout';
 import { StateMessage } from '@/components/Loaded/StateMessage';
 import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useChoices } from '../hooks/useChoices';
 import type { Results } from '../hooks/useResults';
 import { DeliveryNotice } from './DeliveryNotice';
+import { MapButton } from './MapButton';
 
 /** Under the last car, or in place of the first: how far was searched, and ways on. */
 export function ResultsEnd({ results }: { results: Results }) {
@@ -36,7 +37,11 @@ export function ResultsEnd({ results }: { results: Results }) {
         <Text variant="meta" colour="muted" centred>
           {t(hasMore ? 'results.partial' : 'results.end', { distance })}
         </Text>
-        {further}
+        <Row wrap justify="center">
+          {further}
+          {/* Floating, it would cover the end of so short a list. */}
+          {data.length === 1 && <MapButton />}
+        </Row>
       </Column>
     );
   }

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/components/Button/Button';
 import { Column } from '@/components/Layout/Layout';
 import { StateMessage } from '@/components/Loaded/StateMessage';
 import { OfflineBanner, PageShell } from '@/components/Page/parts';
 import { ResumeBooking } from '@/components/ResumeBooking/ResumeBooking';
-import { floating, radius, sizes } from '@/theme/metrics';
+import { floating, sizes } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { HomeHeader } from '../components/HomeHeader';
 import { LicenceReminder } from '../components/LicenceReminder';
+import { MapButton } from '../components/MapButton';
 import { ResultList } from '../components/ResultList';
 import { ResultsBar } from '../components/ResultsBar';
 import { usePhonePlace } from '../hooks/usePhonePlace';
@@ -50,15 +50,7 @@ export function HomeScreen() {
           {wish && <ResultsBar results={results} />}
         </Column>
       </ResultList>
-      {!!data?.length && (
-        <Button
-          small
-          icon="map-outline"
-          label={t('home.map')}
-          onPress={() => navigation.navigate('CarMap')}
-          style={styles.mapButton}
-        />
-      )}
+      {!!data && data.length > 1 && <MapButton style={styles.mapButton} />}
     </PageShell>
   );
 }
@@ -76,9 +68,5 @@ const useStyles = themedStyles(palette => ({
     position: 'absolute',
     bottom: 16,
     alignSelf: 'center',
-    paddingHorizontal: 20,
-    borderWidth: 1,
-    borderRadius: radius.round,
-    borderColor: palette.glassLine,
   },
 }));
