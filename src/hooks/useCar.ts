@@ -7,13 +7,19 @@ import { useRecord } from './useRecords';
 
 const openedCar: Draft<Vehicle | null> = { key: 'openedCar', initial: null };
 
-/** Opens Car detail, handing it the vehicle that a list already has. */
-export function useOpenCar() {
+/**
+ * Opens Car detail, handing it the vehicle that a list already has. After a
+ * total that was `delivered`, it opens with delivery chosen.
+ */
+export function useOpenCar({ delivered }: { delivered?: boolean } = {}) {
   const navigation = useNavigation();
   const [, remember] = useDraft(openedCar);
   return (car: Vehicle) => {
     remember(car);
-    navigation.navigate('Car', { vehicleId: car.id });
+    navigation.navigate('Car', {
+      vehicleId: car.id,
+      ...(delivered && { delivered }),
+    });
   };
 }
 

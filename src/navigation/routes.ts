@@ -41,7 +41,7 @@ export type Routes = {
   /** Sets the times being searched for; with a car, against its calendar. */
   TripTimes: Partial<OnCar> | undefined;
   /** `preview` shows a host their unpublished listing as renters would see it. */
-  Car: OnCar & { preview?: Vehicle };
+  Car: OnCar & { preview?: Vehicle; delivered?: boolean };
   Checkout: OnCar;
   Cards: undefined;
 

@@ -1,4 +1,10 @@
 import { range } from 'es-toolkit';
+import {
+  chooseTimes,
+  june,
+  openCar,
+  truckOnOffer,
+} from '../support/bookingSteps';
 import { expect, setPhone, shown, tap, test } from '../support/journey';
 import { dragMap, north, stock } from '../support/search';
 
@@ -240,4 +246,34 @@ test('Home drops a car once the renter has booked it', async ({
   await tap(page, 'Back');
   await tap(page, /Home/, 'tab');
   await expect(shown(page, 'No cars here for these times')).toBeVisible();
+});
+
+test('a delivered total and a long plan both carry over to Car detail', async ({
+  world,
+  open,
+}) => {
+  const { renter, car: truck } = await truckOnOffer(world, {
+    deliveryEnabled: true,
+  });
+  const page = await openCar(open, renter, truck);
+  const total = amount =>
+    page.getByRole('group', { name: `Total: ${amount}`, exact: true });
+  await chooseTimes(page, [4, 10], [7, 10]);
+  await tap(page, 'Back');
+  await tap(page, 'Filters');
+  await tap(page, 'Delivers to me', 'switch');
+  await tap(page, 'Show cars');
+  await tap(page, /^Ford.*\$218/);
+  await expect(total('$218')).toBeVisible();
+  await tap(page, 'Add address');
+  await page.getByRole('textbox').first().fill('12 Hill Road');
+  await tap(page, 'Confirm place');
+  await tap(page, 'Book');
+  await expect(shown(page, 'Pay $218')).toBeVisible();
+
+  await tap(page, 'Back');
+  await tap(page, /^I’ll collect it/, 'radio');
+  await expect(total('$198')).toBeVisible();
+  await world.setClock(june(5, 9));
+  await expect(total('$132')).toBeVisible();
 });

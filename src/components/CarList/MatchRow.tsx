@@ -16,8 +16,9 @@ export function MatchRow({
   car,
   km,
   total,
+  delivered,
   onPress,
-}: Match & { onPress(): void }) {
+}: Match & { delivered?: boolean; onPress(): void }) {
   const { t } = useTranslation('search');
   const format = useFormat();
   return (
@@ -35,7 +36,9 @@ export function MatchRow({
             </Text>
           </Row>
           <Text variant="heading" colour="brandText">
-            {t('car.total', { amount: format.money(total, car.currency) })}
+            {t(delivered ? 'car.totalDelivered' : 'car.total', {
+              amount: format.money(total, car.currency),
+            })}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={16} colour="muted" />

@@ -110,6 +110,7 @@ export const booking = {
     terms: 'Within {{km}} km, with 24 h notice',
     free: 'Free',
     address: 'Delivery address',
+    add: 'Add address',
     change: 'Change address',
     bothWays: 'The car is brought here, and you leave it here.',
   },

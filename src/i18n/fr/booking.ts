@@ -117,6 +117,7 @@ export const booking = {
     terms: 'Dans un rayon de {{km}} km, 24 h à l’avance',
     free: 'Gratuit',
     address: 'Adresse de livraison',
+    add: 'Saisir l’adresse',
     change: 'Changer d’adresse',
     bothWays: 'La voiture est livrée ici, et vous la rendez ici.',
   },

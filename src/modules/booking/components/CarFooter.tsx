@@ -19,6 +19,9 @@ export function CarFooter({ car, trip, isPreview }: Props) {
     disabled: isPreview,
     onPress: trip.goToCheckout,
   };
+  const { chosen, place, ask } = trip.delivery;
+  const next =
+    chosen && !place ? { label: t('delivery.add'), onPress: ask } : book;
   return (
     <>
       {isPreview && (
@@ -31,7 +34,7 @@ export function CarFooter({ car, trip, isPreview }: Props) {
         caption={t('car.totalFor', {
           length: format.duration(trip.plan.end - trip.plan.start),
         })}
-        action={refusal ? remedyFor(refusal) : book}
+        action={refusal ? remedyFor(refusal) : next}
       />
     </>
   );

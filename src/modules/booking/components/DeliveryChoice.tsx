@@ -19,7 +19,7 @@ export function DeliveryChoice({
 }) {
   const { t } = useTranslation('booking');
   const format = useFormat();
-  const { place } = delivery;
+  const { chosen, place } = delivery;
   const fee = (amount: number) => (
     <Text variant="row" colour="brandText">
       {amount > 0 ? format.money(amount, car.currency) : t('delivery.free')}
@@ -37,7 +37,7 @@ export function DeliveryChoice({
           title={t('delivery.collect')}
           detail={t('delivery.collectHint')}
           aside={fee(0)}
-          chosen={!place}
+          chosen={!chosen}
           onPress={delivery.decline}
         />
         <ChoiceCard
@@ -48,7 +48,7 @@ export function DeliveryChoice({
             t('delivery.terms', { km: format.number(car.deliveryRadiusKm) })
           }
           aside={fee(car.deliveryFee)}
-          chosen={!!place}
+          chosen={chosen}
           onPress={delivery.choose}
         />
       </Column>

@@ -13,16 +13,18 @@ const lastPlace: Draft<Place> = { key: 'deliveryPlace', initial: null };
 export type Delivery = ReturnType<typeof useDelivery>;
 
 /** The last address is remembered, so the next delivery takes one tap. */
-export function useDelivery(car: Vehicle) {
+export function useDelivery(car: Vehicle, searchedFor: boolean) {
   const [open] = useOpenBooking();
   const [last, remember] = useDraft(lastPlace);
   const [wanted, setWanted] = useState(
-    open?.car.id === car.id && !!open.plan.delivery,
+    searchedFor || (open?.car.id === car.id && !!open.plan.delivery),
   );
   const [asking, setAsking] = useState(false);
   const usable =
     car.deliveryEnabled && last && !radiusRefusal(car, last) ? last : null;
   return {
+    /** It may be chosen before it has an address. */
+    chosen: wanted && car.deliveryEnabled,
     place: wanted ? usable : null,
     usable,
     asking,

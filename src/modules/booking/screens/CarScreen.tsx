@@ -25,14 +25,16 @@ import { useCarPlan } from '../hooks/useCarPlan';
 function CarPage({
   car,
   isPreview = false,
+  delivered = false,
 }: {
   car: Vehicle;
   isPreview?: boolean;
+  delivered?: boolean;
 }) {
   const { t } = useTranslation(['booking', 'common']);
   const navigation = useNavigation();
   const isOwn = useMe().id === car.hostId;
-  const trip = useCarPlan(car);
+  const trip = useCarPlan(car, delivered);
   const { plan, chooseTimes } = trip;
   const traits = [
     car.year,
@@ -95,7 +97,7 @@ function CarPage({
 
 export function CarScreen({ route }: ScreenProps<'Car'>) {
   const { t } = useTranslation('booking');
-  const { vehicleId, preview } = route.params;
+  const { vehicleId, preview, delivered } = route.params;
   // A link can put any text in a parameter; only the editor hands over a car.
   const isPreview = preview?.id !== undefined;
   const source = useCar(isPreview ? null : vehicleId);
@@ -104,7 +106,7 @@ export function CarScreen({ route }: ScreenProps<'Car'>) {
     <CarPage car={preview} isPreview />
   ) : (
     <LoadedPage title={t('car.title')} source={{ ...source, data }}>
-      {car => <CarPage key={car.id} car={car} />}
+      {car => <CarPage key={car.id} car={car} delivered={delivered === true} />}
     </LoadedPage>
   );
 }

@@ -46,7 +46,8 @@ export function CarMap({
   const { Map } = useDevice();
   const { top, bottom } = useSafeAreaInsets();
   const styles = useStyles();
-  const openCar = useOpenCar();
+  const { delivered } = useChoices().filters;
+  const openCar = useOpenCar({ delivered });
   const { chosen, spot, ...map } = useCarMap(results, centre);
   return (
     <PageShell>
@@ -80,7 +81,11 @@ export function CarMap({
       <View style={[styles.over, { bottom: bottom + 32 }]}>
         <Card style={styles.card}>
           {chosen ? (
-            <MatchRow {...chosen} onPress={() => openCar(chosen.car)} />
+            <MatchRow
+              {...chosen}
+              delivered={delivered}
+              onPress={() => openCar(chosen.car)}
+            />
           ) : (
             <MapSummary results={results} />
           )}
@@ -95,6 +100,7 @@ export function CarMap({
             <MatchRow
               key={match.car.id}
               {...match}
+              delivered={delivered}
               onPress={() => {
                 map.unpick();
                 openCar(match.car);

@@ -31,14 +31,16 @@ type Props = {
   km?: number;
   /** The trip's total, or why there is none. */
   offer: string;
+  /** The total includes delivery. */
+  delivered?: boolean;
   greyed: boolean;
 };
 
-function Tile({ car, km, offer, greyed }: Props) {
+function Tile({ car, km, offer, delivered, greyed }: Props) {
   const { t } = useTranslation(['search', 'common']);
   const format = useFormat();
   const styles = useStyles();
-  const openCar = useOpenCar();
+  const openCar = useOpenCar({ delivered });
   const ink = greyed ? 'muted' : 'text';
   const details = [
     km !== undefined && t('car.away', { distance: format.distance(km) }),

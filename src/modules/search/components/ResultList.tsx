@@ -65,6 +65,7 @@ export function ResultList({ results, instead, onPull, children }: Props) {
         offer={t(filters.delivered ? 'car.totalDelivered' : 'car.total', {
           amount: format.money(total, car.currency),
         })}
+        delivered={filters.delivered}
         greyed={greyed}
       />
     ),
