@@ -64,7 +64,10 @@ export async function publish(turn, id, hostId) {
   const { lat, lng, currency } = luck.pick(places);
   await write(turn, 'listings', {
     ...truck,
-    ...{ id, hostId, lng, currency },
+    id,
+    hostId,
+    lng,
+    currency,
     lat: lat + luck.whole(0, 30) / 1000,
     photoUrls: await photos(turn, 1, 'listing'),
     type: luck.pick(vehicleTypes),

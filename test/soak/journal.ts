@@ -20,7 +20,11 @@ export function createJournal(now, print) {
 
   function begin(step, actor, name, input?) {
     const entry = {
-      ...{ step, actor, name, input, at: now() },
+      step,
+      actor,
+      name,
+      input,
+      at: now(),
       outcome: 'under way',
       faults: [],
       touched: new Set(Object.values(input ?? {})),

@@ -37,7 +37,9 @@ async function openSoak(seed, print) {
   const copied = { ...db, transact: body => records.transact(db, body) };
   const made = {};
   const soak = {
-    ...{ db, now, records },
+    db,
+    now,
+    records,
     stage: { ...stage, server: { ...stage.server, db: copied } },
     standIns: stage.standIns,
     clients: await connectClients(stage),

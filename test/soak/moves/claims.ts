@@ -17,7 +17,9 @@ const payment = ({ amount }, turn) => ({ amount, cardId: cardOf(turn) });
 
 async function filing(bookingId, type, turn) {
   return {
-    ...{ bookingId, type, ...withNote() },
+    bookingId,
+    type,
+    ...withNote(),
     angle: type === 'damage' ? 'left' : null,
     amount: turn.soak.luck.whole(500, 30_000),
     photoUrls: await photos(turn, 1, 'claim', bookingId),

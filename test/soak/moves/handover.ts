@@ -31,7 +31,10 @@ const inspection = kind => async (trip, turn) => {
   const own = { ...turn, actor: trip.renterId };
   const id = turn.soak.newId('inspection');
   await write(own, 'inspections', {
-    ...{ id, kind, bookingId: trip.id, renterId: trip.renterId },
+    id,
+    kind,
+    bookingId: trip.id,
+    renterId: trip.renterId,
     ...readings(trip, turn),
     photoUrls: await photos(own, 4, kind, trip.id),
     createdAt: serverTimestamp(),

@@ -22,7 +22,10 @@ export const everyone = ({ records }) =>
 const rowsOn =
   (from, key) =>
   (weight, by, fits, more = () => ({})) => ({
-    ...{ weight, from, by, fits },
+    weight,
+    from,
+    by,
+    fits,
     input: async (subject, turn) => ({
       ...(key && { [key]: subject.id }),
       ...(await more(subject, turn)),
