@@ -18,10 +18,12 @@ const isFailedCommand = ({ to, target }) =>
  */
 export function watchEffects({ journal }, { action, requestId }) {
   const effects = [];
+  // Any sending may be the one that runs the job, as the sweep might have.
+  const watched = action === 'desk.retryJob' ? ['deskLog'] : lasting;
   return () => {
     let hasActed = false;
     return writes => {
-      if (hasActed || !writes.some(({ to }) => lasting.includes(to))) {
+      if (hasActed || !writes.some(({ to }) => watched.includes(to))) {
         return;
       }
       hasActed = true;
