@@ -107,3 +107,17 @@ test('retrying a job that is only waiting does not lose its deadline', async () 
   await world.passTo(booking.start);
   expect((await world.observe()).holds).toMatchObject([{ state: 'released' }]);
 });
+
+test('a host who is suspended while pairing a car does not publish it', async () => {
+  const agent = await world.person({ isSupport: true });
+  const { id } = await world.person();
+  const { vehicleAccess } = world.server;
+  async function pair(query) {
+    await agent.call('desk.suspendUser', { userId: id, reason });
+    return vehicleAccess.pair(query);
+  }
+  const server = { ...world.server, vehicleAccess: { ...vehicleAccess, pair } };
+  const host = { id, call: callerFor({ server }, id) };
+  expect(await outcomeOf(world.car(host))).toBe('suspended');
+  expect(await world.all('vehicles')).toEqual([]);
+});

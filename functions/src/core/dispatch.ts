@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import Joi from 'joi';
 import type { ActionName } from '@domain/api';
+import type { User } from '@domain/records/people';
 import { Refused } from '@domain/refusal';
 import { idField } from '@domain/schemas/fields';
 import { GatewayDown } from '../gateways/http';
@@ -28,6 +29,20 @@ const envelope = Joi.object<Request>({
   input: Joi.any(),
 });
 
+function accessRefusal(user: User | null, { access }: AnyAction) {
+  if (!user) {
+    return 'signedOut';
+  }
+  if (access === 'account') {
+    return null;
+  }
+  if (user.suspended) {
+    return 'suspended';
+  }
+  const lacksRole = access === 'support' && !user.isSupport;
+  return user.termsAcceptedAt === null || lacksRole ? 'notAllowed' : null;
+}
+
 async function runAsUser(
   call: OpenCall,
   userId: string | null,
@@ -46,18 +61,19 @@ async function runAsUser(
   if (answered) {
     return answered.result;
   }
-  if (action.access !== 'account') {
-    refuseIf(user.suspended && 'suspended');
-    refuseIf(user.termsAcceptedAt === null && 'notAllowed');
-  }
-  refuseIf(action.access === 'support' && !user.isSupport && 'notAllowed');
+  refuseIf(accessRefusal(user, action));
 
   const once: Transact = body =>
     call.transact(async work => {
-      const earlier = await work.get('answers', call.key);
+      const [earlier, current] = await Promise.all([
+        work.get('answers', call.key),
+        work.get('users', user.id),
+      ]);
       if (earlier) {
         return earlier.result as Awaited<ReturnType<typeof body>>;
       }
+      // They may have been suspended or deleted since the request came in.
+      refuseIf(accessRefusal(current, action));
       const result = await body(work);
       work.set('answers', {
         id: call.key,

@@ -64,6 +64,8 @@ export async function publishListing(
     if (blocks.length > 0) {
       await addBlocks(work, car, blocks);
     }
-    work.update('users', hostId, { isHost: true });
+    if (!(await work.need('users', hostId)).isHost) {
+      work.update('users', hostId, { isHost: true });
+    }
   });
 }
