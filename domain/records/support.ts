@@ -46,9 +46,9 @@ export type LogSubject = {
 export type LogEntry = {
   id: string;
   at: number;
-  /** Null for the operator's command. */
+  /** Null for the operator's command, and for the server's own act. */
   actorId: string | null;
-  action: DeskActionName | 'grantSupport' | 'revokeSupport';
+  action: DeskActionName | 'grantSupport' | 'revokeSupport' | 'barLicence';
   subject: LogSubject;
   /** Everyone whom it concerns. */
   partyIds: string[];

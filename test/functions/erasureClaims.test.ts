@@ -75,6 +75,9 @@ test('a suspension follows the licence, however it is typed, until support lifts
   const back = await submit(' wrob 753 116');
   expect(await isSuspended(back)).toBe(true);
   expect(await noticesOf(world, back)).toEqual(['licenceBarred']);
+  expect(await world.all('deskLog')).toMatchObject([
+    { action: 'barLicence', subject: { id: back.id } },
+  ]);
   await support.call('desk.reinstateUser', {
     userId: back.id,
     reason: 'The appeal is upheld.',

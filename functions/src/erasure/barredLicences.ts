@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { compact } from 'es-toolkit';
 import { isUnpaid } from '@domain/claims/claim';
 import { paths } from '@domain/paths';
@@ -50,6 +51,16 @@ export async function honourBar(work: Work, hash: string, userId: string) {
     stoppedIds: [...bar.stoppedIds, userId],
   });
   await setSuspended(work, userId, true);
+  work.set('deskLog', {
+    id: randomUUID(),
+    at: work.now,
+    actorId: null,
+    action: 'barLicence',
+    subject: { kind: 'user', id: userId },
+    partyIds: [bar.leaverId, userId],
+    money: null,
+    reason: '',
+  });
   await tell(work, userId, 'licenceBarred', {}, paths.help);
 }
 

@@ -129,6 +129,9 @@ export const deskActionWords = {
         'It is sent again at once if the host’s payout account is active. They are told when it is paid.',
       done: 'Payout retried',
     },
+    barLicence: {
+      done: 'Suspended for the licence of a suspended or owing account',
+    },
     grantSupport: { done: 'Support role granted' },
     revokeSupport: { done: 'Support role revoked' },
   },

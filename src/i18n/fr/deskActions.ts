@@ -131,6 +131,9 @@ export const deskActionWords = {
         'Il est renvoyé aussitôt si le compte de l’hôte est actif. L’hôte est prévenu une fois payé.',
       done: 'Versement relancé',
     },
+    barLicence: {
+      done: 'Suspendu pour le permis d’un compte suspendu ou débiteur',
+    },
     grantSupport: { done: 'Rôle d’assistance accordé' },
     revokeSupport: { done: 'Rôle d’assistance retiré' },
   },

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { LogEntry } from '@domain/records/support';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,7 +17,7 @@ function useOpenSubject({
   partyIds: [userId],
 }: LogEntry) {
   const { dispatch } = useNavigation();
-  const isHere = useRoute().name === 'DeskUser';
+  const isHere = isEqual(useRoute().params, { userId });
   const opener =
     <Name extends keyof Routes>(name: Name, params: Routes[Name]) =>
     () =>
