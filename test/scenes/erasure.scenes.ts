@@ -43,8 +43,8 @@ scene('deleting an account', async ({ world, open, show }) => {
   await expect(shown(page, 'Your account is deleted.')).toBeVisible();
 
   const otherPage = await open(other, paths.trip(hosted.booking.id));
-  await expect(shown(otherPage, 'Deleted user')).toBeVisible();
-  await show(otherPage, 'erasure-their-trip', { tall: 1900 });
+  await expect(shown(otherPage, 'The address was erased')).toBeVisible();
+  await show(otherPage, 'erasure-their-trip', { tall: 1550 });
   await otherPage.goto(`/${paths.thread(hosted.booking.id)}`);
   await expect(shown(otherPage, 'I have the keys')).toBeVisible();
   await show(otherPage, 'erasure-their-thread');

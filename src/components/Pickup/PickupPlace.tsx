@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { ERASED } from '@domain/erasure';
 import type { Point } from '@domain/geo';
 import type { Booking } from '@domain/records/trips';
 import { areaAround } from '@/helpers/mapArea';
@@ -23,12 +24,15 @@ const directionsTo = ({ lat, lng }: Point) =>
 
 /** Where a trip starts and ends: exactly if this user may know, else roughly and why. */
 export function PickupPlace({ booking }: { booking: Booking }) {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'erasure']);
   const { Map, openUrl } = useDevice();
   const pickup = usePickup(booking);
   const exact = pickup.data ?? booking.delivery;
   const showWay = (to: Point) =>
     openUrl(directionsTo(to)).catch(() => toast(t('place.noMapsApp'), 'error'));
+  if (exact?.address === ERASED) {
+    return <Text colour="muted">{t('erasure:addressErased')}</Text>;
+  }
   return (
     <Card style={styles.card}>
       <Map

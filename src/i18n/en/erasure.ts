@@ -3,7 +3,7 @@ export const erasure = {
     tripActive: 'Your trip in the {{car}} is under way. Check out first.',
     tripActive_host: 'Your {{car}} is out on a trip. Wait until it is back.',
     payoutPending:
-      'You still have {{amount}} to be paid. Wait until that payout is made.',
+      'We still owe you {{amount}}. Wait until that payout is made.',
     deletionChanged:
       'Your trips or their refunds have changed, so nothing was deleted. Look at them again.',
   },
@@ -55,5 +55,6 @@ export const erasure = {
     action: 'Delete for good',
     keep: 'Keep my account',
   },
+  addressErased: 'The address was erased with its owner’s account.',
   done: 'Your account is deleted.',
 };

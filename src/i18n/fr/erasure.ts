@@ -60,5 +60,6 @@ export const erasure: Translation<typeof english> = {
     action: 'Supprimer définitivement',
     keep: 'Garder mon compte',
   },
+  addressErased: 'L’adresse a été effacée avec le compte de son titulaire.',
   done: 'Votre compte est supprimé.',
 };
