@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { memoize } from 'es-toolkit';
 import Joi from 'joi';
 import type { ActionName } from '@domain/api';
 import type { User } from '@domain/records/people';
@@ -43,6 +44,8 @@ function accessRefusal(user: User | null, { access }: AnyAction) {
   return user.termsAcceptedAt === null || lacksRole ? 'notAllowed' : null;
 }
 
+const schemaOf = memoize((action: AnyAction) => Joi.object(action.input));
+
 async function runAsUser(
   call: OpenCall,
   userId: string | null,
@@ -84,7 +87,7 @@ async function runAsUser(
       return result;
     });
 
-  const input = checked(Joi.object(action.input), rawInput);
+  const input = checked(schemaOf(action), rawInput);
   try {
     return await action.run({ ...call, user, once }, input);
   } catch (error) {
@@ -118,7 +121,7 @@ function perform(
     .slice(0, 24);
   const call = { ...run, key };
   return action.access === 'anyone'
-    ? action.run(call, checked(Joi.object(action.input), request.input))
+    ? action.run(call, checked(schemaOf(action), request.input))
     : runAsUser(call, userId, action, request.input);
 }
 
