@@ -15,6 +15,11 @@ const hermesc = path.join(
   'hermesc',
 );
 
+// The native builds optimise, which takes too long for a check.
+const optimising = process.argv.includes('--optimise')
+  ? ['-O', '-output-source-map']
+  : ['-O0'];
+
 const neverShipped =
   /^(dev|test|bench|functions|node_modules\/(react-native-web|firebase-admin))\//;
 
@@ -62,10 +67,17 @@ async function inspect(platform) {
   }
 
   const bytecode = `${bundle}.hbc`;
-  await run(hermesc, ['-emit-binary', '-O0', '-w', '-out', bytecode, bundle]);
+  await run(hermesc, [
+    '-emit-binary',
+    ...optimising,
+    '-w',
+    '-out',
+    bytecode,
+    bundle,
+  ]);
   const sizes = `${megabytes(bundle)} of JavaScript, ${megabytes(
     bytecode,
-  )} of unoptimised Hermes bytecode`;
+  )} of Hermes bytecode at ${optimising[0]}`;
   console.log(
     `${platform}: ${files.length} files, none from dev/ or test/; ${sizes}`,
   );
