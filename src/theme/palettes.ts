@@ -61,3 +61,13 @@ const dark: Palette = {
 };
 
 export const palettes = { light, dark };
+
+/** Fixed by Google's rules for its sign-in button. */
+export const googleColours = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+  button: '#131314',
+  outline: '#8E918F',
+};

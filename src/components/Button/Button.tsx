@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -27,6 +28,8 @@ export type ButtonProps = {
   onPress(): unknown;
   kind?: keyof typeof inks;
   icon?: IconName;
+  /** In place of the icon: another company's mark. */
+  leading?: ReactNode;
   small?: boolean;
   /** Takes the room that is left in a row. */
   grow?: boolean;
@@ -58,6 +61,7 @@ export function Button(props: ButtonProps) {
       ]}
     >
       <Row justify="center" style={busy && styles.unseen}>
+        {props.leading}
         {icon && (
           <Icon name={icon} size={small ? 17 : 20} colour={inks[kind]} />
         )}

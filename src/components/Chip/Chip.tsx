@@ -5,7 +5,13 @@ import { Icon, type IconName } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 
-export type Option<Value> = { value: Value; label: string; icon?: IconName };
+export type Option<Value> = {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  /** What else finds it in a search. */
+  otherNames?: string[];
+};
 
 type ChipProps = {
   label: string;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deburr } from 'es-toolkit';
 import { Tappable } from '../Button/Tappable';
 import type { OneOfProps } from '../Chip/Chip';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -9,6 +8,7 @@ import { ListRow } from '../ListRow/ListRow';
 import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
 import { FieldFrame, useFieldBox, type FieldFrameProps } from './FieldFrame';
+import { findOptions } from './findOptions';
 import { TextBox } from './TextField';
 
 type OpenerProps = FieldFrameProps & {
@@ -40,7 +40,6 @@ export function OpenerField({ shown, icon, onPress, ...frame }: OpenerProps) {
 }
 
 const MOST_SHOWN = 40;
-const folded = (text: string) => deburr(text).toLowerCase().trim();
 
 /** One of a long list, such as a country, found by typing in a sheet. */
 export function SelectField<Value>({
@@ -51,10 +50,7 @@ export function SelectField<Value>({
 }: FieldFrameProps & OneOfProps<Value>) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
-  const matches =
-    typed === null
-      ? []
-      : options.filter(option => folded(option.label).includes(folded(typed)));
+  const matches = typed === null ? [] : findOptions(options, typed);
   return (
     <>
       <OpenerField

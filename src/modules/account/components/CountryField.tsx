@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { memoize } from 'es-toolkit';
 import { licenceCountries } from '@domain/schemas/account';
 import { SelectField } from '@/components/Field/SelectField';
-import { countryName } from '@/helpers/countryName';
+import { countryAliases, countryName } from '@/helpers/countryName';
 import { useFormat } from '@/hooks/useFormat';
 import type { LicenceControl } from '../hooks/useLicenceForm';
 
@@ -12,7 +12,7 @@ const countriesIn = memoize((locale: string) => {
   return licenceCountries
     .flatMap(value => {
       const label = countryName(value, locale);
-      return label ? { value, label } : [];
+      return label ? { value, label, otherNames: countryAliases(value) } : [];
     })
     .sort((a, b) => alphabet.compare(a.label, b.label));
 });
