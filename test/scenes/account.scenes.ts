@@ -27,7 +27,10 @@ scene('signing in and joining', async ({ world, open, show }) => {
   const at = showing(page, show);
   await at('A car round the corner', 'welcome');
   await tap(page, 'Skip');
-  await at('Sign in or join', 'sign-in');
+  await at('Continue with Apple', 'sign-in');
+  await setPhone(page, { system: 'android' });
+  await page.reload();
+  await at('Continue with Google', 'sign-in-google');
   await setPhone(page, { network: 'offline' });
   await askForCode(page, 'ana.silva@example.com');
   await at('This needs a connection', 'sign-in-offline');
@@ -51,6 +54,15 @@ scene('signing in and joining', async ({ world, open, show }) => {
   await at('Your driving licence', 'licence-step');
   await tap(page, /Country of issue/);
   await at('Albania', 'licence-country');
+  for (const [typed, country] of [
+    ['uk', 'United Kingdom'],
+    ['DE', 'Germany'],
+    ['che', 'Switzerland'],
+    ['USA ', 'United States'],
+  ]) {
+    await field(page, 'Search').fill(typed);
+    await expect(page.getByRole('radio').first()).toContainText(country);
+  }
   await tap(page, 'Close');
   await fillLicence(page);
   await at('May 4, 2091', 'licence-filled', { tall: 1000 });
@@ -142,4 +154,46 @@ scene('a public page, and blocking', async ({ world, open, show }) => {
   await at('Unblock', 'blocked');
   await tap(page, 'Unblock Marcus Reed');
   await at('You have blocked nobody', 'blocked-empty');
+});
+
+scene('every way out of Profile, and back', async ({ world, open, show }) => {
+  const { host } = await world.trip('confirmed');
+  const page = await open(host, 'profile', { role: 'host' });
+  const at = showing(page, show);
+  for (const [row, title, wayBack = 'Back'] of [
+    ['Payouts', 'Payouts'],
+    ['Payment methods', 'Payment methods'],
+    ['Favourites', 'Favourites'],
+    [/^Name/, /name/i, 'Close'],
+    ['Your public page', 'Marcus Reed'],
+    ['Notifications', 'Notification settings'],
+    ['Help', /^Help$/],
+  ]) {
+    await tap(page, row);
+    await page.getByRole('heading', { name: title }).first().waitFor();
+    await tap(page, wayBack);
+  }
+  for (const document of ['terms', 'privacy']) {
+    await tap(page, new RegExp(`^${document}`, 'i'));
+    await expect(shown(page, `kerbkey.example/${document}`)).toBeVisible();
+  }
+
+  await page.reload();
+  await tap(page, 'Delete account');
+  await at('Trips that will be cancelled', 'delete', { tall: 1000 });
+  await tap(page, 'Delete my account');
+  await at('Delete your account for good?', 'delete-confirm');
+  await tap(page, 'Keep my account');
+  await tap(page, 'Back');
+  await tap(page, 'Renter', 'tab');
+  await tap(page, /^When, /);
+  await page.getByLabel('Start time').waitFor();
+  await tap(page, 'Next month');
+  await tap(page, / 12, /);
+  await tap(page, / 15, /);
+  await show(page, 'booking-times');
+  await tap(page, 'Use these times');
+  await expect(
+    page.getByRole('button', { name: /^When, .*12.*15/ }),
+  ).toBeVisible();
 });

@@ -43,7 +43,11 @@ scene('threads', async ({ world, open, show }) => {
   await tap(page, /blue gate/);
   await sees(page, 'Report this message');
   await show(page, 'messages-report');
-  await tap(page, 'Cancel');
+  await tap(page, 'Report this message');
+  await page.getByRole('radio').first().click();
+  await tap(page, 'Send report');
+  await seen(page, 'Block Marcus Reed?');
+  await tap(page, 'Back');
   await setPhone(page, { network: 'offline' });
   await page.getByRole('textbox').fill('I am on my way');
   await tap(page, 'Send');

@@ -62,6 +62,15 @@ scene('a renter’s trips', async ({ world, open, show }) => {
   await tap(page, 'Back');
   await setPhone(page, { network: 'offline' });
   await show(page, 'trips-offline');
+
+  await setPhone(page, { network: 'online' });
+  await world.book(renter, grand.car, { inHours: 30 });
+  await tap(page, /^Upcoming/, 'tab');
+  await tap(page, /Maybach/);
+  await tap(page, 'Withdraw request');
+  await show(page, 'trips-withdraw');
+  await tap(page, /^Withdraw and release/);
+  await expect(shown(page, 'Hold released')).toBeVisible();
 });
 
 scene('a host’s trips', async ({ world, open, show }) => {

@@ -1,6 +1,6 @@
 /**
  * Runs in the page. Finds what axe-core does not look for: raw keys, targets
- * too small for a thumb, and text pushed off the side of the screen.
+ * too small for a thumb, broken words, and text pushed off the screen.
  */
 export function findFlaws() {
   const onShow = selector =>
@@ -23,6 +23,20 @@ export function findFlaws() {
       !each.closest('[role="group"]:has(canvas)')
     );
   };
+  const brokenWords = each =>
+    [...each.childNodes]
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .flatMap(node =>
+        [...node.data.matchAll(/[\p{L}\p{Sc}\d.,\u00A0\u202F]+/gu)].filter(
+          word => {
+            const range = new Range();
+            range.setStart(node, word.index);
+            range.setEnd(node, word.index + word[0].length);
+            const lines = [...range.getClientRects()].map(({ top }) => top);
+            return new Set(lines).size > 1;
+          },
+        ),
+      );
   const isSmall = each => each.getBoundingClientRect().height < 43.5;
   const controls = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'].map(
     role => `[role="${role}"]`,
@@ -33,6 +47,7 @@ export function findFlaws() {
       .filter(each => raw.test(each.textContent))
       .map(each => `raw text: ${nameOf(each)}`),
     ...texts.filter(isOffScreen).map(each => `off the screen: ${nameOf(each)}`),
+    ...texts.flatMap(brokenWords).map(word => `broken word: ${word}`),
     ...onShow(controls.join())
       .filter(isSmall)
       .map(each => `small target: ${nameOf(each)}`),

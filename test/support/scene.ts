@@ -15,11 +15,8 @@ async function settle(page) {
 }
 
 async function picturesArrived(page) {
-  const pictures = (await page.requests()).filter(
-    each => each.resourceType() === 'image',
-  );
-  await Promise.allSettled(
-    pictures.map(async each => (await each.response())?.finished()),
+  await page.evaluate(() =>
+    Promise.allSettled([...document.images].map(each => each.decode())),
   );
   await settle(page);
 }
@@ -39,10 +36,11 @@ async function photograph(page, name, { tall }) {
     await page.emulateMedia({ colorScheme: phone.colorScheme });
     await page.setViewportSize({
       width: phone.width,
-      height: tall ?? phone.height,
+      height: tall ? Math.round(tall * phone.textSize) : phone.height,
     });
     const style = await page.addStyleTag({
-      content: `${TEXT}:not(${TEXT} *) { zoom: ${phone.textSize} }`,
+      content: `${TEXT}:not(${TEXT} *) { zoom: ${phone.textSize} }
+        input, textarea { font-size: ${phone.textSize}rem !important }`,
     });
     await settle(page);
     // A list lays itself out twice, and only then asks for its pictures.
