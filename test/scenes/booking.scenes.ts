@@ -66,6 +66,7 @@ scene('requesting a car abroad, and cards', async ({ world, open, show }) => {
       make: 'Lamborghini',
       model: 'Aventador LP 780-4 Ultimae Roadster',
       type: 'exotic',
+      art: { body: 'exotic', colour: '#F59E0B', backdrop: 2 },
       lat: 35.66,
       lng: 139.7,
       currency: 'JPY',

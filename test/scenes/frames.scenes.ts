@@ -1,6 +1,5 @@
 import { paths } from '@domain/paths';
-import { heading } from '../support/account';
-import { expect, setPhone, shown, tap } from '../support/journey';
+import { expect, heading, setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
 
 const LISTENS = /Listen\/channel/;
@@ -49,7 +48,7 @@ scene('a photo page in trouble', async ({ world, open, show }) => {
   const page = await open(await world.person(), paths.car('gone'), {
     expectedErrors: /TypeError/,
   });
-  await page.getByRole('heading').nth(1).waitFor();
+  await heading(page, 'There is nothing here').waitFor();
   await show(page, 'frames-photo-missing');
   await tap(page, 'Back');
   await tap(page, /Ford F-150/);

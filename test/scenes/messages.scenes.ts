@@ -46,7 +46,7 @@ scene('threads', async ({ world, open, show }) => {
   await tap(page, 'Report this message');
   await page.getByRole('radio').first().click();
   await tap(page, 'Send report');
-  await seen(page, 'Block Marcus Reed?');
+  await sees(page, 'Block Marcus Reed?');
   await tap(page, 'Back');
   await setPhone(page, { network: 'offline' });
   await page.getByRole('textbox').fill('I am on my way');

@@ -59,6 +59,8 @@ scene('choosing a place, in French', async ({ world, open, show }) => {
   await world.car(await world.person(), {
     make: 'Mercedes-Benz',
     model: 'Sprinter 2500 High Roof Extended Passenger',
+    type: 'van',
+    art: { body: 'van', colour: '#E5E7EB', backdrop: 3 },
     lat: -6.2,
     lng: 106.85,
     currency: 'IDR',

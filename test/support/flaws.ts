@@ -27,13 +27,14 @@ export function findFlaws() {
     [...each.childNodes]
       .filter(node => node.nodeType === Node.TEXT_NODE)
       .flatMap(node =>
-        [...node.data.matchAll(/[\p{L}\p{Sc}\d.,\u00A0\u202F]+/gu)].filter(
+        [...node.data.matchAll(/[\p{L}\p{Sc}\d.,@\u00A0\u202F]+/gu)].filter(
           word => {
             const range = new Range();
             range.setStart(node, word.index);
             range.setEnd(node, word.index + word[0].length);
             const lines = [...range.getClientRects()].map(({ top }) => top);
-            return new Set(lines).size > 1;
+            // Anything longer is an id or an address, which has to break somewhere.
+            return word[0].length <= 20 && new Set(lines).size > 1;
           },
         ),
       );

@@ -92,7 +92,7 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: 14,
     borderRadius: radius.field,
   },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: 8 },
   primary: { backgroundColor: palette.brand },
   outline: { borderWidth: 1.5, borderColor: palette.brandText },
   danger: { borderWidth: 1.5, borderColor: palette.danger },

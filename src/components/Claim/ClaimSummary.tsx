@@ -9,6 +9,7 @@ import { privateShot, useAngleName } from '../Evidence/shots';
 import { ShotTile } from '../Evidence/ShotTile';
 import { IconCircle } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
+import { Figure } from '../Price/Figure';
 import { Text } from '../Text/Text';
 import { ClaimBadge, claimIcons } from './ClaimBadge';
 import { LateDetails } from './LateDetails';
@@ -70,13 +71,12 @@ export function ClaimSummary({ claim, booking }: Props) {
           </Column>
         </Row>
         <Row wrap justify="space-between">
-          <Text
-            variant="display"
+          <Figure
+            amount={amount}
+            currency={currency}
             colour={isDropped(claim) ? 'muted' : 'brandText'}
             style={isDropped(claim) && styles.struck}
-          >
-            {format.money(amount, currency)}
-          </Text>
+          />
           <ClaimBadge stage={claim.stage} />
         </Row>
         {amount < askedAmount && (

@@ -82,7 +82,7 @@ export function ShotViewer({ shots, first, onClose }: Props) {
               </Animated.View>
             </View>
           </GestureDetector>
-          <Row justify="center" style={styles.bar}>
+          <Row gap={2} justify="center" style={styles.tools}>
             <IconButton
               on="green"
               icon="remove"
@@ -118,6 +118,7 @@ export function ShotViewer({ shots, first, onClose }: Props) {
 const useStyles = themedStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.shade },
   bar: { paddingHorizontal: sizes.gutter, paddingVertical: 12 },
+  tools: { paddingHorizontal: 10, paddingVertical: 12 },
   frame: { flex: 1, overflow: 'hidden' },
   layer: { position: 'absolute', inset: 0, backgroundColor: palette.shade },
   unseen: { opacity: 0 },

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Colour } from '@/theme/palettes';
 import { usePalette } from '@/theme/theme';
 
-/** Each is its top and bottom, as a colour and an opacity. */
+/** Each is its stops from top to bottom, as a colour and an opacity. */
 const gradients = {
   brand: [
     ['brand', 1],
@@ -16,6 +16,7 @@ const gradients = {
   ],
   darkBottom: [
     ['shade', 0],
+    ['shade', 0.55],
     ['shade', 0.85],
   ],
 } satisfies Record<string, [Colour, number][]>;
@@ -36,10 +37,10 @@ export function Gradient({ kind, style }: Props) {
       >
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-            {gradients[kind].map(([colour, opacity], offset) => (
+            {gradients[kind].map(([colour, opacity], index, stops) => (
               <Stop
-                key={offset}
-                offset={offset}
+                key={index}
+                offset={index / (stops.length - 1)}
                 stopColor={palette[colour]}
                 stopOpacity={opacity}
               />

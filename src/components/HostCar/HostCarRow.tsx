@@ -45,13 +45,17 @@ export function HostCarRow({ car }: { car: Vehicle }) {
           </Column>
         </Row>
       </Tappable>
-      <CarStatusToggle car={car} />
+      <Row style={styles.toggle}>
+        <CarStatusToggle car={car} />
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   opener: { flex: 1, paddingVertical: 12 },
-  prices: { rowGap: 0 },
+  prices: { rowGap: 0, alignSelf: 'stretch', marginBottom: 2 },
+  // Level with the badge, which leaves the name and the prices the whole row.
+  toggle: { position: 'absolute', right: 0, bottom: 3 },
   photo: { width: 76, height: 64, borderRadius: radius.field },
 });

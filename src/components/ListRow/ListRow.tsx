@@ -13,6 +13,8 @@ export type ListRowProps = {
   tone?: Tone;
   /** In place of the icon: an avatar or a thumbnail. */
   leading?: ReactNode;
+  /** A badge or a value, which goes under the words when they need the room. */
+  tag?: ReactNode;
   aside?: ReactNode;
   onPress?(): unknown;
 };
@@ -23,20 +25,24 @@ export function ListRow({
   icon,
   tone,
   leading,
+  tag,
   aside,
   onPress,
 }: ListRowProps) {
   const content = (
     <Row gap={12} style={styles.row}>
       {leading ?? (icon && <IconCircle name={icon} tone={tone} size={36} />)}
-      <Column gap={1} grow>
-        <Text variant="row">{title}</Text>
-        {!!detail && (
-          <Text variant="meta" colour="muted">
-            {detail}
-          </Text>
-        )}
-      </Column>
+      <Row wrap grow justify="space-between" style={styles.middle}>
+        <Column gap={1} style={styles.words}>
+          <Text variant="row">{title}</Text>
+          {!!detail && (
+            <Text variant="meta" colour="muted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+        {tag}
+      </Row>
       {aside}
       {onPress && <Icon name="chevron-forward" size={16} colour="muted" />}
     </Row>
@@ -50,4 +56,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 10 },
+  middle: { columnGap: 12, rowGap: 2 },
+  words: { maxWidth: '100%' },
 });

@@ -28,7 +28,7 @@ export function StateMessage({ icon, tone, title, text, action }: Props) {
           {text}
         </Text>
       </Column>
-      {action && <Button small {...action} />}
+      {action && <Button small style={styles.action} {...action} />}
     </Column>
   );
 }
@@ -46,5 +46,6 @@ export function Spinner() {
 
 const styles = StyleSheet.create({
   room: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 28 },
-  words: { maxWidth: 320, marginBottom: 4 },
+  words: { maxWidth: 280, marginBottom: 4 },
+  action: { minWidth: 160 },
 });

@@ -35,14 +35,14 @@ export function GreenPage({ title, root, actions, hero, ...body }: Props) {
         )}
         <View style={styles.lip} />
       </View>
-      <OfflineBanner />
+      <OfflineBanner rounded />
     </>
   );
   return (
     <PageShell darkTop footer={body.footer}>
       <View style={[styles.green, { paddingTop: top }]}>
         {title !== undefined && (
-          <Row style={styles.header}>
+          <Row gap={0} style={styles.header}>
             <View style={styles.side}>
               {!root && <BackButton on="green" />}
             </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -23,6 +23,7 @@ type Props = Omit<PageProps, 'root' | 'bare'> & {
 };
 
 const BAR_HEIGHT = 56;
+const MOST_OF_SCREEN = 0.42;
 
 /** A darkened photo with the title on it, which gives way to a green bar. */
 export function PhotoPage({
@@ -30,31 +31,39 @@ export function PhotoPage({
   subtitle,
   badge,
   picture,
-  height = 300,
+  height: wanted = 300,
   actions,
   ...body
 }: Props) {
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
   const [scrolledPast, setScrolledPast] = useState(false);
+  const [captionHeight, setCaptionHeight] = useState(0);
+  const room = useWindowDimensions().height * MOST_OF_SCREEN;
+  const height = Math.max(Math.min(wanted, room), captionHeight);
   const header = (
     <>
       <View style={[styles.photo, { height: height + top }]}>
         {picture}
         <Gradient kind="darkTop" style={styles.darkTop} />
-        <Gradient kind="darkBottom" style={styles.darkBottom} />
-        <Column gap={4} align="flex-start" style={styles.caption}>
+        <Column
+          gap={4}
+          align="flex-start"
+          onLayout={event => setCaptionHeight(event.nativeEvent.layout.height)}
+          style={styles.caption}
+        >
+          <Gradient kind="darkBottom" />
           {badge}
           <Text
             role="heading"
             variant="total"
             colour="onBrand"
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {title}
           </Text>
           {!!subtitle && (
-            <Text colour="onBrand" numberOfLines={2}>
+            <Text colour="onBrand" numberOfLines={2} style={styles.subtitle}>
               {subtitle}
             </Text>
           )}
@@ -98,14 +107,18 @@ export function PhotoPage({
 const useStyles = themedStyles(palette => ({
   photo: { backgroundColor: palette.shade, overflow: 'hidden' },
   darkTop: { bottom: '70%' },
-  darkBottom: { top: '52%' },
   caption: {
     position: 'absolute',
-    left: sizes.gutter,
-    right: 72,
-    bottom: 16,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: BAR_HEIGHT,
+    paddingBottom: 16,
     pointerEvents: 'none',
   },
+  // Clear of a pager's counter.
+  subtitle: { marginRight: 44 },
   bar: {
     position: 'absolute',
     top: 0,

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -8,14 +8,16 @@ import {
   type ScrollView,
 } from 'react-native';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { MeContext } from '@/hooks/useMe';
 import { useOnline } from '@/store/hooks';
-import { sizes } from '@/theme/metrics';
+import { radius, sizes } from '@/theme/metrics';
 import { themedStyles, useScheme } from '@/theme/theme';
 import { IconButton, type IconButtonProps } from '../Button/IconButton';
 import { FormScroll } from '../Field/FormScroll';
 import { Icon } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
+import { Footer } from './Footer';
 
 export type PageProps = {
   title: string;
@@ -43,14 +45,19 @@ export function BackButton({ on }: Pick<IconButtonProps, 'on'>) {
   );
 }
 
-export function OfflineBanner() {
+export function OfflineBanner({ rounded }: { rounded?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSignedIn = !!useContext(MeContext);
   return useOnline() ? null : (
-    <Row role="status" justify="center" style={styles.banner}>
+    <Row
+      role="status"
+      justify="center"
+      style={[styles.banner, rounded && styles.rounded]}
+    >
       <Icon name="cloud-offline-outline" size={16} tone="waiting" />
       <Text variant="metaStrong" tone="waiting">
-        {t('states.offlineBanner')}
+        {t(isSignedIn ? 'states.offlineBanner' : 'states.offline')}
       </Text>
     </Row>
   );
@@ -72,14 +79,7 @@ export function PageShell({ darkTop, footer, children }: ShellProps) {
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}
       {children}
-      {footer && (
-        <Column
-          gap={10}
-          style={[styles.footer, { paddingBottom: bottom + 14 }]}
-        >
-          {footer}
-        </Column>
-      )}
+      {footer && <Footer inset={bottom}>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -128,11 +128,5 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: 8,
     backgroundColor: palette.tones.waiting.fill,
   },
-  footer: {
-    paddingHorizontal: sizes.gutter,
-    paddingTop: 14,
-    borderTopWidth: 1,
-    borderTopColor: palette.line,
-    backgroundColor: palette.page,
-  },
+  rounded: { marginHorizontal: sizes.gutter, borderRadius: radius.field },
 }));

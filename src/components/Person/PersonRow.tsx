@@ -18,6 +18,12 @@ export function PersonRow({ userId, party, aside }: Props) {
   const navigation = useNavigation();
   const { profile, name } = usePerson(userId, { keep: true });
   const count = profile?.[party === 'host' ? 'tripsHosted' : 'tripsRented'];
+  // Someone with trips behind them is not new, even with no rating yet.
+  const rating =
+    profile &&
+    !profile.deleted &&
+    (profile.ratingCount > 0 || !count) &&
+    profile;
   return (
     <Row>
       <Tappable
@@ -30,14 +36,13 @@ export function PersonRow({ userId, party, aside }: Props) {
             <Text variant="heading" numberOfLines={2}>
               {name}
             </Text>
-            <Row gap={6} wrap>
+            <Row gap={4} wrap>
               <Text variant="meta" colour="muted">
                 {t(`person.${party}`)}
                 {count ? ` · ${t('person.trips', { count })}` : ''}
+                {rating && ' ·'}
               </Text>
-              {profile && !profile.deleted && (
-                <RatingSummary rating={profile} />
-              )}
+              {rating && <RatingSummary rating={rating} />}
             </Row>
           </Column>
         </Row>

@@ -13,7 +13,7 @@ import { Picture } from './Photo';
 const looks = {
   uploaded: { tone: 'good', icon: 'checkmark-circle' },
   uploading: { tone: 'underWay', icon: 'cloud-upload-outline' },
-  waiting: { tone: 'waiting', icon: 'time-outline' },
+  waiting: { tone: 'waiting', icon: 'cloud-offline-outline' },
   failed: { tone: 'stopped', icon: 'alert-circle' },
 } as const;
 
@@ -65,7 +65,12 @@ export function UploadTile({ label, uploadId, wrong, onPress, style }: Props) {
             {label}
           </Text>
           <View style={styles.state}>
-            <UploadBadge state={upload.state} />
+            {/* The words for waiting would cover the photo, and the banner says why. */}
+            {upload.state === 'waiting' ? (
+              <IconCircle name={looks.waiting.icon} tone="waiting" size={32} />
+            ) : (
+              <UploadBadge state={upload.state} />
+            )}
           </View>
         </>
       ) : (

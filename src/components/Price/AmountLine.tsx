@@ -2,6 +2,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { themedStyles } from '@/theme/theme';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
+import { Figure } from './Figure';
 
 type Props = {
   label: string;
@@ -33,12 +34,11 @@ export function AmountLine({ label, detail, amount, currency, isSum }: Props) {
           </Text>
         )}
       </Column>
-      <Text
-        variant={isSum ? 'total' : 'row'}
-        colour={isSum ? 'brandText' : 'text'}
-      >
-        {money}
-      </Text>
+      {isSum ? (
+        <Figure largest="total" amount={amount} currency={currency} />
+      ) : (
+        <Text variant="row">{money}</Text>
+      )}
     </Row>
   );
 }

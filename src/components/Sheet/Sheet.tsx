@@ -8,7 +8,8 @@ import { radius, sizes } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { IconButton } from '../Button/IconButton';
 import { FormScroll } from '../Field/FormScroll';
-import { Column, Row } from '../Layout/Layout';
+import { Row } from '../Layout/Layout';
+import { Footer } from '../Page/Footer';
 import { Text } from '../Text/Text';
 
 type Props = {
@@ -66,7 +67,7 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
           <FormScroll contentContainerStyle={styles.body}>
             {children}
           </FormScroll>
-          {footer && <Column style={styles.footer}>{footer}</Column>}
+          {footer && <Footer>{footer}</Footer>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -95,5 +96,4 @@ const useStyles = themedStyles(palette => ({
     paddingBottom: 20,
     gap: 16,
   },
-  footer: { paddingHorizontal: sizes.gutter, paddingTop: 4, paddingBottom: 16 },
 }));

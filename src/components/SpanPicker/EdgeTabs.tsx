@@ -38,7 +38,7 @@ export function EdgeTabs({ span, zone, labels, chosen, onChoose }: Props) {
               {labels[edge]}
             </Text>
           </Row>
-          <Text variant="heading">{format.time(span[edge], zone, 'date')}</Text>
+          <Text variant="row">{format.time(span[edge], zone, 'date')}</Text>
         </Tappable>
       ))}
     </Row>
@@ -48,6 +48,7 @@ export function EdgeTabs({ span, zone, labels, chosen, onChoose }: Props) {
 const useStyles = themedStyles(palette => ({
   tab: {
     flex: 1,
+    justifyContent: 'flex-start',
     gap: 2,
     paddingHorizontal: 12,
     paddingVertical: 10,

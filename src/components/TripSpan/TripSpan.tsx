@@ -22,17 +22,21 @@ export function TripSpan({ span, zone }: { span: Span; zone: string }) {
           <View style={styles.line} />
           <View style={[styles.dot, styles.end]} />
         </Column>
-        <Column gap={14} grow>
+        <Column gap={6} grow>
           {(['start', 'end'] as const).map(edge => (
             <Column key={edge} gap={0}>
-              <Text variant="capital" colour="muted">
-                {t(`times.${edge}`)}
-              </Text>
+              <Row align="flex-end" justify="space-between">
+                <Text variant="capital" colour="muted">
+                  {t(`times.${edge}`)}
+                </Text>
+                {edge === 'end' && (
+                  <Badge label={format.duration(span.end - span.start)} />
+                )}
+              </Row>
               <Text variant="heading">{format.time(span[edge], zone)}</Text>
             </Column>
           ))}
         </Column>
-        <Badge label={format.duration(span.end - span.start)} />
       </Row>
       <ClockNotes span={span} zone={zone} />
     </Column>

@@ -3,6 +3,7 @@ import type { Vehicle } from '@domain/records/cars';
 import { Icon, type IconName } from '@/components/Icon/Icon';
 import { Column, Row } from '@/components/Layout/Layout';
 import { RatingSummary } from '@/components/Rating/Rating';
+import { Figure } from '@/components/Price/Figure';
 import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { radius } from '@/theme/metrics';
@@ -26,9 +27,7 @@ export function CarFacts({ car }: { car: Vehicle }) {
     <Column>
       <Row wrap align="baseline" style={styles.rates}>
         <Row gap={4} align="baseline">
-          <Text variant="display" colour="brandText">
-            {money(car.priceHour, car.currency)}
-          </Text>
+          <Figure amount={car.priceHour} currency={car.currency} />
           <Text colour="muted">{t('booking:car.perHour')}</Text>
         </Row>
         <Row gap={4} align="baseline">

@@ -5,7 +5,6 @@ import { carName } from '@domain/format';
 import type { Vehicle } from '@domain/records/cars';
 import { Callout } from '@/components/Callout/Callout';
 import { CardChoice } from '@/components/Cards/CardChoice';
-import { Gradient } from '@/components/Gradient/Gradient';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { PhotoPage } from '@/components/Page/PhotoPage';
 import { PublicPhoto } from '@/components/Photo/Photo';
@@ -39,16 +38,13 @@ export function CheckoutPage({ car, open, onChangeTimes }: Props) {
       scrollRef={page}
       title={t('checkout.title')}
       subtitle={`${carName(car)} · ${car.year}`}
-      height={170}
+      height={220}
       picture={
-        <>
-          <PublicPhoto
-            photoUrl={car.photoUrls[0]}
-            size="large"
-            style={StyleSheet.absoluteFill}
-          />
-          <Gradient kind="darkBottom" />
-        </>
+        <PublicPhoto
+          photoUrl={car.photoUrls[0]}
+          size="large"
+          style={StyleSheet.absoluteFill}
+        />
       }
       footer={
         <PayFooter

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button/Button';
 import { Column, Row } from '@/components/Layout/Layout';
+import { Figure } from '@/components/Price/Figure';
 import { Text } from '@/components/Text/Text';
-import { useFormat } from '@/hooks/useFormat';
 
 type Props = {
   amount: number;
@@ -14,21 +14,26 @@ type Props = {
 /** A footer with the price on the left and the way on at the right. */
 export function TotalBar({ amount, currency, caption, action }: Props) {
   return (
-    <Row gap={12} justify="space-between">
+    <Row wrap style={styles.bar}>
       <Column gap={0} aria-live="polite" style={styles.price}>
-        <Text variant="total" colour="brandText">
-          {useFormat().money(amount, currency)}
-        </Text>
+        <Figure largest="total" amount={amount} currency={currency} />
         <Text variant="meta" colour="muted">
           {caption}
         </Text>
       </Column>
-      <Button {...action} grow style={styles.action} />
+      <Button {...action} style={styles.action} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  price: { maxWidth: '60%' },
-  action: { maxWidth: 200, paddingHorizontal: 10 },
+  bar: { columnGap: 12 },
+  price: { flexGrow: 1 },
+  // Goes under the price where the two do not fit side by side.
+  action: {
+    flexGrow: 1,
+    minWidth: 130,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+  },
 });

@@ -40,7 +40,7 @@ export function CardsScreen() {
                 key={card.id}
                 icon="card-outline"
                 {...wordsFor(card)}
-                aside={index === 0 && <Badge label={t('cards.default')} />}
+                tag={index === 0 && <Badge label={t('cards.default')} />}
                 onPress={() => setOpened({ card, isDefault: index === 0 })}
               />
             ))}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '@/components/InboxButton/InboxButton';
 import { Column, Row } from '@/components/Layout/Layout';
+import { Headline } from '@/components/Text/Headline';
 import { Text } from '@/components/Text/Text';
 import { useMe } from '@/hooks/useMe';
 import type { Dashboard } from '../hooks/useDashboard';
@@ -16,14 +17,9 @@ export function Greeting({ dashboard }: { dashboard: Dashboard | undefined }) {
   return (
     <Row>
       <Column gap={2} grow>
-        <Text
-          role="heading"
-          variant="display"
-          colour="onBrand"
-          numberOfLines={2}
-        >
+        <Headline role="heading" colour="onBrand" numberOfLines={2}>
           {t('greeting.hello', { name: me.displayName.split(' ')[0] })}
-        </Text>
+        </Headline>
         <Text colour="onBrandMuted">
           {summary.join(' · ') || t('greeting.welcome')}
         </Text>

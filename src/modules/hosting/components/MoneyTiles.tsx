@@ -9,6 +9,7 @@ import { Tappable } from '@/components/Button/Tappable';
 import { Icon, type IconName } from '@/components/Icon/Icon';
 import { Row } from '@/components/Layout/Layout';
 import { Section } from '@/components/Section/Section';
+import { Headline } from '@/components/Text/Headline';
 import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
@@ -41,9 +42,9 @@ function Tile({ label, figures, icon, tone, opens }: TileProps) {
         <Icon name="chevron-forward" size={16} tone={tone} />
       </Row>
       {figures.map(figure => (
-        <Text key={figure} variant="total" tone={tone}>
+        <Headline key={figure} largest="total" tone={tone}>
           {figure}
-        </Text>
+        </Headline>
       ))}
       <Text variant="metaStrong" tone={tone}>
         {label}

@@ -3,11 +3,11 @@ import { sumLines } from '@domain/earnings/lines';
 import type { Payout } from '@domain/records/earnings';
 import { Card } from '@/components/Card/Card';
 import { Column } from '@/components/Layout/Layout';
+import { Figure } from '@/components/Price/Figure';
 import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { EarningBreakdown } from './EarningBreakdown';
-import { Figure } from './Figure';
 import { PayoutAccountCard } from './PayoutAccountCard';
 import { PayoutBadge, statusTime } from './PayoutRow';
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { pendingAmounts } from '@domain/earnings/earning';
 import type { Payout } from '@domain/records/earnings';
 import { Column } from '@/components/Layout/Layout';
+import { Figure } from '@/components/Price/Figure';
 import { Text } from '@/components/Text/Text';
 import { useMe } from '@/hooks/useMe';
 import { useRecord } from '@/hooks/useRecords';
-import { Figure } from './Figure';
 
 export function PendingTotal({ payouts }: { payouts: Payout[] }) {
   const { t } = useTranslation('hosting');

@@ -8,6 +8,7 @@ import { RuledCard } from '@/components/Card/Card';
 import { Column, Row } from '@/components/Layout/Layout';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { RequestAnswer } from '@/components/Request/RequestAnswer';
+import { Figure } from '@/components/Price/Figure';
 import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { CarThumb } from './CarThumb';
@@ -34,9 +35,11 @@ export function RequestCard({ booking }: { booking: Booking }) {
             <Text>
               {t('needs.youEarn', { length: format.duration(end - start) })}
             </Text>
-            <Text variant="total" colour="brandText">
-              {format.money(booking.hostEarnings, booking.currency)}
-            </Text>
+            <Figure
+              largest="total"
+              amount={booking.hostEarnings}
+              currency={booking.currency}
+            />
           </Row>
           {delivery && (
             <Text variant="meta" colour="muted">

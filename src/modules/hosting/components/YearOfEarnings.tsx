@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card/Card';
 import { ChipChoice } from '@/components/Chip/Chip';
 import { Column } from '@/components/Layout/Layout';
+import { Figure } from '@/components/Price/Figure';
 import { Text } from '@/components/Text/Text';
 import type { EarningsView } from '../hooks/useEarnings';
 import { useMonthName } from '../hooks/useMonths';
 import { CarEarnings } from './CarEarnings';
 import { EarningsChart } from './EarningsChart';
-import { Figure } from './Figure';
 
 export function YearOfEarnings({ view }: { view: EarningsView }) {
   const { t } = useTranslation('hosting');

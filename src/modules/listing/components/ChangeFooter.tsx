@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Refusal } from '@domain/refusal';
 import { Button } from '@/components/Button/Button';
 import { Callout, RefusalCallout } from '@/components/Callout/Callout';
-import { Column, Row } from '@/components/Layout/Layout';
+import { Row } from '@/components/Layout/Layout';
 import { Text } from '@/components/Text/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
-import { themedStyles } from '@/theme/theme';
 import type { Change } from '../hooks/carCalendar';
 import { useChange } from '../hooks/useChange';
 
@@ -41,11 +40,10 @@ type Props = {
 /** The foot of a sheet that blocks times, or changes times already blocked. */
 export function ChangeFooter({ summary, onSave, onRemove, onClose }: Props) {
   const { t } = useTranslation(['listing', 'common']);
-  const styles = useStyles();
   const { follow, busy, refusal } = useChange(onClose);
   const bookingId = refusal?.facts?.bookingId;
   return (
-    <Column gap={10} style={styles.ruled}>
+    <>
       {refusal && bookingId ? (
         <TripInTheWay
           refusal={refusal}
@@ -77,10 +75,6 @@ export function ChangeFooter({ summary, onSave, onRemove, onClose }: Props) {
           onPress={() => follow(onSave())}
         />
       </Row>
-    </Column>
+    </>
   );
 }
-
-const useStyles = themedStyles(palette => ({
-  ruled: { paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.line },
-}));

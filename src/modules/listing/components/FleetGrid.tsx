@@ -30,7 +30,7 @@ export function FleetGrid({ cars, fleet }: Props) {
   const { rows } = fleet;
 
   const tools = (
-    <Row wrap justify="space-between" gap={0} style={styles.inset}>
+    <Row wrap justify="space-between" style={[styles.inset, styles.tools]}>
       <Checkbox
         label={t('fleet.all', { shown: rows.length })}
         value={rows.every(row => row.isSelected)}
@@ -94,4 +94,5 @@ export function FleetGrid({ cars, fleet }: Props) {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: sizes.gutter, paddingVertical: 2 },
+  tools: { columnGap: 16, rowGap: 0 },
 });

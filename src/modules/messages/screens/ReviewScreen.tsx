@@ -31,7 +31,7 @@ function OutcomePage({
       title={t('review.title')}
       footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
     >
-      <Column>
+      <Column grow={state !== 'sent'}>
         <StateMessage
           {...looks[state]}
           title={t(`review.${state}.title`)}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { lowerCase, upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -119,7 +120,7 @@ export function PayoutRow({ item }: { item: Payout }) {
         usePerson(userId).name
       }`}
       detail={useTries(tries, failure?.retryAt ?? 0)}
-      error={failure && failure.reason}
+      error={failure && upperFirst(lowerCase(failure.reason))}
     >
       <DeskButton
         key={payoutId}

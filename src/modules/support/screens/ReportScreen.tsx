@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { reportReasons, type ReportReason } from '@domain/records/support';
 import { reportForm } from '@domain/schemas/support';
 import { Button } from '@/components/Button/Button';
@@ -30,18 +31,24 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   >(reportForm, { key: `report.${kind}.${id}`, initial });
   const { field, fieldState } = useController({ control, name: 'reason' });
   const { run, busy, refusal } = useAction('support.report');
-  const send = handleSubmit(async given => {
-    const outcome = await run({ kind, id, ...given });
-    if (outcome.ok) {
-      setCaseId(outcome.result.caseId);
-      dropDraft();
-    }
-  });
+  const page = useRef<ScrollView>(null);
+  const send = handleSubmit(
+    async given => {
+      const outcome = await run({ kind, id, ...given });
+      if (outcome.ok) {
+        setCaseId(outcome.result.caseId);
+        dropDraft();
+      }
+    },
+    // On a small phone both errors are below the fold.
+    () => page.current?.scrollToEnd(),
+  );
   const title = t(`report.titles.${kind}`);
   return caseId ? (
     <ReportSent title={title} caseId={caseId} />
   ) : (
     <PlainPage
+      scrollRef={page}
       title={title}
       footer={
         <>

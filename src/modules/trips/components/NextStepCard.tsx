@@ -5,7 +5,7 @@ import { Button } from '@/components/Button/Button';
 import { Callout } from '@/components/Callout/Callout';
 import { Card } from '@/components/Card/Card';
 import { IconCircle } from '@/components/Icon/Icon';
-import { Column, Row } from '@/components/Layout/Layout';
+import { Row } from '@/components/Layout/Layout';
 import { useNextStep } from '@/components/NextStep/useNextStep';
 import { RequestAnswer } from '@/components/Request/RequestAnswer';
 import { Text } from '@/components/Text/Text';
@@ -18,15 +18,14 @@ export function NextStepCard({ booking }: { booking: Booking }) {
   const borderColor = usePalette().tones[notice.tone].fill;
   return (
     <Card style={[styles.card, { borderColor }]}>
-      <Row gap={12} align="flex-start">
-        <IconCircle name={notice.icon} tone={notice.tone} size={44} />
-        <Column gap={2} grow>
-          <Text role="heading" variant="heading">
-            {notice.title}
-          </Text>
-          <Text colour="muted">{notice.text}</Text>
-        </Column>
+      <Row gap={12}>
+        <IconCircle name={notice.icon} tone={notice.tone} />
+
+        <Text role="heading" variant="heading" grow>
+          {notice.title}
+        </Text>
       </Row>
+      <Text colour="muted">{notice.text}</Text>
       {!!booking.stopped?.note && (
         <Callout
           tone="done"

@@ -84,12 +84,12 @@ export function TripTile({ booking }: Props) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, marginBottom: 16 },
   header: {
-    height: 168,
+    minHeight: 168,
     padding: 14,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
   },
-  shade: { top: '42%' },
+  shade: { top: '35%' },
   body: { padding: 14 },
   action: { marginHorizontal: 14, marginBottom: 14 },
 });

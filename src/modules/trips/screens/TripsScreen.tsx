@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Booking } from '@domain/records/trips';
 import { shortCount } from '@/components/Badge/CountBadge';
 import { Loaded } from '@/components/Loaded/Loaded';
@@ -58,21 +58,27 @@ export function TripsScreen() {
         />
       </View>
       <Loaded source={trips}>
-        {bookings => (
-          <FlashList
-            key={`${role} ${showing}`}
-            data={bookings}
-            renderItem={renderTrip}
-            keyExtractor={booking => booking.id}
-            // A new trip at the top should be seen, not scrolled past.
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={<OtherRolePointer />}
-            ListEmptyComponent={empty}
-            ListFooterComponent={trips.loadingMore ? <Spinner /> : null}
-            onEndReached={trips.loadMore}
-            contentContainerStyle={styles.list}
-          />
-        )}
+        {bookings =>
+          bookings.length === 0 ? (
+            <ScrollView contentContainerStyle={[styles.list, styles.room]}>
+              <OtherRolePointer />
+              {empty}
+            </ScrollView>
+          ) : (
+            <FlashList
+              key={`${role} ${showing}`}
+              data={bookings}
+              renderItem={renderTrip}
+              keyExtractor={booking => booking.id}
+              // A new trip at the top should be seen, not scrolled past.
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListHeaderComponent={<OtherRolePointer />}
+              ListFooterComponent={trips.loadingMore ? <Spinner /> : null}
+              onEndReached={trips.loadMore}
+              contentContainerStyle={styles.list}
+            />
+          )
+        }
       </Loaded>
     </PlainPage>
   );
@@ -81,4 +87,5 @@ export function TripsScreen() {
 const styles = StyleSheet.create({
   segments: { paddingHorizontal: sizes.gutter, paddingVertical: 8 },
   list: { paddingHorizontal: sizes.gutter, paddingTop: 8 },
+  room: { flexGrow: 1 },
 });
