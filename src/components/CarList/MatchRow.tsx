@@ -26,7 +26,7 @@ export function MatchRow({
       <Row gap={12}>
         <PublicPhoto photoUrl={car.photoUrls[0]} style={styles.photo} />
         <Column gap={2} grow>
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2}>
             {carName(car)}
           </Text>
           <Row wrap style={styles.facts}>
@@ -48,6 +48,6 @@ export function MatchRow({
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 104, height: 76, borderRadius: radius.field },
+  photo: { width: 88, height: 66, borderRadius: radius.field },
   facts: { rowGap: 0 },
 });

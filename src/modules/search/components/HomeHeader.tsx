@@ -6,7 +6,7 @@ import { RuledCard } from '@/components/Card/Card';
 import { Gradient } from '@/components/Gradient/Gradient';
 import { InboxButton } from '@/components/InboxButton/InboxButton';
 import { Row } from '@/components/Layout/Layout';
-import { Text } from '@/components/Text/Text';
+import { Headline } from '@/components/Text/Headline';
 import { useMe } from '@/hooks/useMe';
 import { floating, radius, sizes } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -15,8 +15,6 @@ import { TypeTabs } from './TypeTabs';
 
 /** How much of the place and time bar lies on the green. */
 const OVERHANG = 49;
-/** The most characters that fit a small phone in the largest type. */
-const SHORT_GREETING = 13;
 
 export function HomeHeader() {
   const { t } = useTranslation('search');
@@ -29,15 +27,9 @@ export function HomeHeader() {
       <View style={styles.green}>
         <Gradient kind="brand" />
         <Row gap={2} style={styles.greeting}>
-          <Text
-            role="heading"
-            variant={greeting.length > SHORT_GREETING ? 'total' : 'display'}
-            colour="onBrand"
-            numberOfLines={2}
-            grow
-          >
+          <Headline role="heading" colour="onBrand" numberOfLines={2} grow>
             {greeting}
-          </Text>
+          </Headline>
           <IconButton
             on="green"
             icon="heart-outline"
