@@ -87,4 +87,5 @@ async function start() {
   );
 }
 
+process.once('SIGINT', () => console.log('\nStopping the emulators…'));
 start().catch(error => stopStacks().then(() => exitWith(error)));

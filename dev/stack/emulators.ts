@@ -83,22 +83,26 @@ export async function startEmulators(ports: Ports, folder: string) {
   firebase.stdout.pipe(logFile, { end: false });
   firebase.stderr.pipe(logFile, { end: false });
 
+  const ready = new Promise<void>((resolve, reject) => {
+    const fail = () =>
+      reject(
+        new SetUpProblem(`The Firebase emulators did not start. See ${log}`),
+      );
+    firebase.stdout.on('data', (output: Buffer) => {
+      if (output.includes('Failed to load function definition')) {
+        fail();
+      } else if (output.includes('All emulators ready')) {
+        resolve();
+      }
+    });
+    void exited.then(fail);
+  });
+
   return {
-    ready: new Promise<void>((resolve, reject) => {
-      const fail = () =>
-        reject(
-          new SetUpProblem(`The Firebase emulators did not start. See ${log}`),
-        );
-      firebase.stdout.on('data', (output: Buffer) => {
-        if (output.includes('Failed to load function definition')) {
-          fail();
-        } else if (output.includes('All emulators ready')) {
-          resolve();
-        }
-      });
-      void exited.then(fail);
-    }),
+    ready,
     async stop() {
+      // Interrupted while it starts, the CLI can go on starting and never exit.
+      await Promise.allSettled([ready]);
       firebase.kill('SIGINT');
       await Promise.all([exited, bundler.dispose()]);
       await rm(scratch, { recursive: true, force: true });
