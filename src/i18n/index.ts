@@ -1,3 +1,5 @@
+// Hermes has no plural rules, and French counts zero as singular.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { RefusalCode } from '@domain/api';
 import type { Language } from '@domain/records/people';
