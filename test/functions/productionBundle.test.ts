@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 import { prepareFunctionsBundle } from '../../functions/bundle';
 
@@ -28,4 +29,15 @@ test('the production bundle holds no dev code, loads, and names a missing settin
     names: ['api', 'created', 'photo', 'sweep'],
     refusal: { code: 'settingMissing', facts: { name: 'MINIMUM_APP_VERSION' } },
   });
+});
+
+test('the operator is told of every setting', () => {
+  const [code, ...guides] = [
+    'functions/src/core/settings.ts',
+    'functions/.env.example',
+    'docs/operating.md',
+  ].map(file => readFileSync(file, 'utf8'));
+  const names = code.match(/(?<=')[A-Z_]+(?=')/g);
+  expect(names).toContain('SMTP_URL');
+  expect(names.filter(name => !guides.join().includes(name))).toEqual([]);
 });

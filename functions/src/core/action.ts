@@ -23,7 +23,7 @@ type Handler<Name extends ActionName, Call> = (
   null extends OutputOf<Name> ? OutputOf<Name> | void : OutputOf<Name>
 >;
 
-export type Action<Name extends ActionName> = {
+type Action<Name extends ActionName> = {
   /** Every field is required, and no other is taken. */
   input: Record<keyof InputOf<Name>, Joi.Schema>;
 } & (

@@ -11,7 +11,7 @@ export type Outcome = { id: string } | Declined;
 type Order<Fields> = { reference: string } & Fields;
 type Money = { amount: number; currency: string };
 
-export type PayoutAccount = {
+type PayoutAccount = {
   id: string;
   status: 'pending' | 'active';
   /** Where the host gives the processor their bank details. */
