@@ -52,9 +52,12 @@ export const deskCalls = {
   'desk.closeCase': ruling(({ renter }) =>
     renter.call('support.ask', { bookingId: null, text: 'Hello?' }),
   ),
-  'desk.retryJob': ruling(({ ahead }) => ({
-    jobId: `bookingTimer_${ahead.id}`,
-  })),
+  'desk.retryJob': ruling(async ({ world, renter }) => {
+    await world.control({ push: 'down' });
+    await renter.call('installation.register', { token: 'phone' });
+    await world.control({ push: 'up' });
+    return { jobId: 'syncInstallation_phone' };
+  }),
   'desk.retryPayout': ruling(async ({ world }) => ({
     payoutId: (await world.all('payouts'))[0].id,
   })),
