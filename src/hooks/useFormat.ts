@@ -34,11 +34,21 @@ export function useFormat() {
       formatMoney(amount, currency, locale);
     const time = (at: number, zone: string, style: TimeStyle = 'moment') =>
       formatTime(at, zone, style, locale);
+    function distance(km: number) {
+      const value = usesMiles ? km / KM_PER_MILE : km;
+      const amount = number(Math.abs(value) < 10 ? value : Math.round(value));
+      return t(usesMiles ? 'units.miles' : 'units.km', { amount });
+    }
     return {
       locale,
       country,
       usesMiles,
       number,
+      rating: (average: number) =>
+        average.toLocaleString(locale, {
+          minimumFractionDigits: 1,
+          maximumFractionDigits: 1,
+        }),
       money,
       time,
       day: (day: Day, style: TimeStyle = 'fullDate') =>
@@ -56,17 +66,14 @@ export function useFormat() {
           .map(([unit, count]) => t(unit, { count }))
           .join(' ');
       },
-      distance(km: number) {
-        const value = usesMiles ? km / KM_PER_MILE : km;
-        const amount = number(Math.abs(value) < 10 ? value : Math.round(value));
-        return t(usesMiles ? 'units.miles' : 'units.km', { amount });
-      },
-      /** The facts `amount` with `currency`, and `time` with `zone`, are formatted. */
+      distance,
+      /** The facts `amount` with `currency`, `time` with `zone`, and `km` are formatted. */
       refusal({ code, facts = {} }: Refusal): string {
-        const { amount, currency, zone, context } = facts;
+        const { amount, currency, zone, km, context } = facts;
         const replace = {
           ...facts,
           ...(currency && { amount: money(Number(amount), String(currency)) }),
+          ...(km !== undefined && { distance: distance(Number(km)) }),
           ...(zone && { time: time(Number(facts.time), String(zone)) }),
         };
         const general = t(`refusals:${code}`, { replace });

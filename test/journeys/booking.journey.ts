@@ -125,7 +125,7 @@ test('acceptance 7: delivery is refused 15 km away, and needs a day’s notice',
   });
   await tap(page, /^Deliver it to me/, 'radio');
   await page.getByRole('textbox').first().fill('12 Hill Road');
-  await expect(shown(page, 'outside the 10 km delivery radius')).toBeVisible();
+  await expect(shown(page, 'outside the 6.2 mi delivery radius')).toBeVisible();
   await expect(button(page, 'Confirm place')).toBeDisabled();
 
   await setPhone(page, { place: south(5) });

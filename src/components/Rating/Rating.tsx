@@ -8,7 +8,7 @@ import { Text } from '../Text/Text';
 
 export function RatingSummary({ rating }: { rating: Rating }) {
   const { t } = useTranslation();
-  const average = useFormat().number(rating.ratingAvg);
+  const average = useFormat().rating(rating.ratingAvg);
   const count = rating.ratingCount;
   return count === 0 ? (
     <Text variant="metaStrong" colour="brandText">

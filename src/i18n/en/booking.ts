@@ -107,7 +107,7 @@ export const booking = {
     collect: 'I’ll collect it',
     collectHint: 'From where it is parked',
     bring: 'Deliver it to me',
-    terms: 'Within {{km}} km, with 24 h notice',
+    terms: 'Within {{distance}}, with 24 h notice',
     free: 'Free',
     address: 'Delivery address',
     add: 'Add address',

@@ -38,7 +38,7 @@ export const refusals = {
   noDelivery: 'This car is not delivered.',
   deliveryTooSoon:
     'Delivery needs 24 h notice. Start later, or collect the car.',
-  deliveryTooFar: 'That address is outside the {{km}} km delivery radius.',
+  deliveryTooFar: 'That address is outside the {{distance}} delivery radius.',
   justBooked:
     'Someone just booked these times. You pay nothing: any hold on your card is released in full.',
   carBusy: 'The car is not free for these times.',

@@ -114,7 +114,7 @@ export const booking = {
     collect: 'Je viens la chercher',
     collectHint: 'Là où elle est garée',
     bring: 'Me la faire livrer',
-    terms: 'Dans un rayon de {{km}} km, 24 h à l’avance',
+    terms: 'Dans un rayon de {{distance}}, 24 h à l’avance',
     free: 'Gratuit',
     address: 'Adresse de livraison',
     add: 'Saisir l’adresse',

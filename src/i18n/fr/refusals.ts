@@ -40,7 +40,8 @@ export const refusals = {
   noDelivery: 'Cette voiture n’est pas livrée.',
   deliveryTooSoon:
     'La livraison demande 24 h de préavis. Partez plus tard, ou allez chercher la voiture.',
-  deliveryTooFar: 'Cette adresse est hors du rayon de livraison de {{km}} km.',
+  deliveryTooFar:
+    'Cette adresse est hors du rayon de livraison de {{distance}}.',
   justBooked:
     'Quelqu’un vient de réserver ces horaires. Vous ne payez rien : toute empreinte sur votre carte est levée.',
   carBusy: 'La voiture n’est pas libre à ces horaires.',

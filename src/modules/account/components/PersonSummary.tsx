@@ -29,7 +29,7 @@ function Figure({ label, value, starred }: FigureProps) {
 
 export function PersonSummary({ profile }: { profile: Profile }) {
   const { t } = useTranslation(['account', 'common']);
-  const { number, time } = useFormat();
+  const { rating, number, time } = useFormat();
   const { hostCancellations: count, tripsHosted } = profile;
   const isRated = profile.ratingCount > 0;
   return (
@@ -52,7 +52,7 @@ export function PersonSummary({ profile }: { profile: Profile }) {
           <Figure
             label={t('person.rating')}
             value={
-              isRated ? number(profile.ratingAvg) : t('common:rating.none')
+              isRated ? rating(profile.ratingAvg) : t('common:rating.none')
             }
             starred={isRated}
           />

@@ -45,7 +45,9 @@ export function DeliveryChoice({
           title={t('delivery.bring')}
           detail={
             place?.address ??
-            t('delivery.terms', { km: format.number(car.deliveryRadiusKm) })
+            t('delivery.terms', {
+              distance: format.distance(car.deliveryRadiusKm),
+            })
           }
           aside={fee(car.deliveryFee)}
           chosen={chosen}

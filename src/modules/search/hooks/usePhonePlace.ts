@@ -41,5 +41,5 @@ export function usePhonePlace() {
     () => (mayFollow ? clock.onJump(follow) : undefined),
     [mayFollow, clock, follow],
   );
-  return { problem, lookAgain: () => void (mayFollow && follow()) };
+  return { problem, lookAgain: () => void (followsPhone && follow()) };
 }
