@@ -92,7 +92,7 @@ export function findPlaces({
 
 export function nearestPlace(point: Point) {
   const { name, country } = cities()
-    .map(({ place }) => ({ ...place, km: distanceKm(point, place) }))
-    .reduce((nearest, each) => (each.km < nearest.km ? each : nearest));
+    .map(({ place }) => ({ place, km: distanceKm(point, place) }))
+    .reduce((nearest, each) => (each.km < nearest.km ? each : nearest)).place;
   return { name, country };
 }
