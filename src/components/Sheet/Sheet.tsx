@@ -93,7 +93,7 @@ const useStyles = themedStyles(palette => ({
   body: {
     paddingHorizontal: sizes.gutter,
     paddingTop: 4,
-    paddingBottom: 20,
+    paddingBottom: 16,
     gap: 16,
   },
 }));

@@ -38,7 +38,7 @@ export function CheckoutPage({ car, open, onChangeTimes }: Props) {
       scrollRef={page}
       title={t('checkout.title')}
       subtitle={`${carName(car)} · ${car.year}`}
-      height={220}
+      height={170}
       picture={
         <PublicPhoto
           photoUrl={car.photoUrls[0]}

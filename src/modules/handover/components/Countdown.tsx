@@ -67,4 +67,4 @@ export function Countdown({ booking }: { booking: Booking }) {
   );
 }
 
-const styles = StyleSheet.create({ clock: { fontSize: 52, lineHeight: 60 } });
+const styles = StyleSheet.create({ clock: { fontSize: 48, lineHeight: 56 } });
