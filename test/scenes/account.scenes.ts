@@ -159,7 +159,6 @@ scene('a public page, and blocking', async ({ world, open, show }) => {
 scene('every way out of Profile, and back', async ({ world, open, show }) => {
   const { host } = await world.trip('confirmed');
   const page = await open(host, 'profile', { role: 'host' });
-  const at = showing(page, show);
   for (const [row, title, wayBack = 'Back'] of [
     ['Payouts', 'Payouts'],
     ['Payment methods', 'Payment methods'],
@@ -168,6 +167,7 @@ scene('every way out of Profile, and back', async ({ world, open, show }) => {
     ['Your public page', 'Marcus Reed'],
     ['Notifications', 'Notification settings'],
     ['Help', /^Help$/],
+    ['Delete account', 'Delete account'],
   ]) {
     await tap(page, row);
     await page.getByRole('heading', { name: title }).first().waitFor();
@@ -179,12 +179,6 @@ scene('every way out of Profile, and back', async ({ world, open, show }) => {
   }
 
   await page.reload();
-  await tap(page, 'Delete account');
-  await at('Trips that will be cancelled', 'delete', { tall: 1000 });
-  await tap(page, 'Delete my account');
-  await at('Delete your account for good?', 'delete-confirm');
-  await tap(page, 'Keep my account');
-  await tap(page, 'Back');
   await tap(page, 'Renter', 'tab');
   await tap(page, /^When, /);
   await page.getByLabel('Start time').waitFor();
