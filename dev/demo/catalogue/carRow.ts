@@ -84,8 +84,6 @@ export type CarRow = [
   description: string,
 ];
 
-export type DemoCar = ReturnType<typeof carOf>;
-
 export function carOf(
   [
     [year, make, model, seats, fuel, transmission, plate],
