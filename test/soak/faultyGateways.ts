@@ -54,7 +54,9 @@ function deliver(soak, invocation, name, send, request) {
 async function callGateway(soak, invocation, name, send, request) {
   const { timeline, luck } = soak;
   const suffers = fault => strikes(soak, fault, invocation.entry);
-  const arrive = () => deliver(soak, invocation, name, send, request);
+  // As it stood on sending: a late request arrives after its sender has moved on.
+  const sender = { ...invocation };
+  const arrive = () => deliver(soak, sender, name, send, request);
   const noAnswer = new GatewayDown(INJECTED);
   invocation.entry.touched.add(request.reference);
 
