@@ -262,3 +262,14 @@ test('only the host reads their money, and nobody writes it', async () => {
   }
   await clients.close();
 });
+
+test('a failed payout that a refund has used up is dropped, though its host has left', async () => {
+  const { host, booking } = await hostedTrip();
+  await world.control({ payouts: 'fail' });
+  await world.pass(3 * DAY);
+  await refund(world, booking, booking.total);
+  await host.call('account.delete', { shown: [] });
+  await world.control({ payouts: 'pay' });
+  await world.pass(DAY);
+  expect([await world.all('payouts'), await sent()]).toEqual([[], []]);
+});

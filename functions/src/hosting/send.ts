@@ -123,7 +123,11 @@ export async function retryPayout(run: Run, { subjectId }: Job) {
     if (!payout.failure || work.now < payout.failure.retryAt) {
       return;
     }
-    const accountId = await activeAccountOf(work, payout.hostId);
+    // A host may leave once refunds outweigh it, and then no account will come.
+    const hasLeft = !(await work.get('users', payout.hostId));
+    const accountId = hasLeft
+      ? payout.accountId
+      : await activeAccountOf(work, payout.hostId);
     if (accountId) {
       await gatherAgain(work, payout, accountId);
     } else {
