@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme/metrics';
-import { themedStyles } from '@/theme/theme';
+import { SchemeContext, themedStyles } from '@/theme/theme';
 import { Gradient } from '../Gradient/Gradient';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
@@ -44,7 +44,8 @@ export function PhotoPage({
   const header = (
     <>
       <View style={[styles.photo, { height: height + top }]}>
-        {picture}
+        {/* A photo that is slow or gone still needs a dark ground. */}
+        <SchemeContext value="dark">{picture}</SchemeContext>
         <Gradient kind="darkTop" style={styles.darkTop} />
         <Column
           gap={4}
