@@ -29,11 +29,13 @@ const actionOf = request =>
 /** Taps Pay, and keeps the call from the server until the test lets it go. */
 async function payHeldUp(page) {
   let held;
-  await page.route('**/api', route =>
-    !held && actionOf(route.request()) === 'trip.book'
-      ? (held = route)
-      : route.continue(),
-  );
+  await page.route('**/api', route => {
+    const request = route.request();
+    held ??= actionOf(request) === 'trip.book' ? route : undefined;
+    // Leaving the page drops the call, and the app's own retry must wait too.
+    const isHeld = held && request.postData() === held.request().postData();
+    return isHeld || route.continue();
+  });
   await tap(page, /^Pay/);
   await expect.poll(() => !!held).toBe(true);
   return held;
