@@ -251,7 +251,7 @@ test('offline: trips and queued photos outlast a restart, and check-in waits', a
   await setPhone(page, { network: 'offline' });
   await page.reload();
   await expect(
-    shown(page, 'Offline. Showing what was last loaded.'),
+    shown(page, 'Offline. What you see may be out of date.'),
   ).toBeVisible();
   await tap(page, /Ford F-150/);
   await expect(shown(page, 'Plate 8KRB150')).toBeVisible();

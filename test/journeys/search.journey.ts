@@ -222,7 +222,7 @@ test('offline: Home shows its last results greyed after a restart, then catches 
   await setPhone(page, { network: 'offline' });
   await page.reload();
   await expect(
-    shown(page, 'Offline. Showing what was last loaded.'),
+    shown(page, 'Offline. What you see may be out of date.'),
   ).toBeVisible();
   await expect(shown(page, 'Your last results')).toBeVisible();
   await expect(photo).toHaveCSS('opacity', '0.35');

@@ -38,7 +38,7 @@ export const common = {
     failed: 'This did not load',
     offline: 'You are offline',
     offlineHint: 'This will load as soon as you are connected again.',
-    offlineBanner: 'Offline. Showing what was last loaded.',
+    offlineBanner: 'Offline. What you see may be out of date.',
     missing: 'There is nothing here',
     missingHint: 'It may have been removed, or the link may be wrong.',
   },

@@ -38,7 +38,7 @@ export const common = {
     failed: 'Le chargement a échoué',
     offline: 'Vous êtes hors ligne',
     offlineHint: 'Le contenu s’affichera dès le retour de la connexion.',
-    offlineBanner: 'Hors ligne. Voici les dernières données chargées.',
+    offlineBanner: 'Hors ligne. L’affichage n’est peut-être pas à jour.',
     missing: 'Il n’y a rien ici',
     missingHint: 'Ce contenu a peut-être été supprimé, ou le lien est erroné.',
   },
