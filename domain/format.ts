@@ -58,10 +58,10 @@ export function formatTime(
   const key = `${locale} ${zone} ${style}`;
   const format = formats.get(key) ?? newFormat(locale, zone, style);
   formats.set(key, format);
+  // A line must not break before AM or PM.
+  const text = format.format(time).replace(/ (?=[ap]m$)/i, '\u00a0');
   const repeats =
     'hour' in timeStyles[style] &&
     fromWallTime(toWallTime(time, zone), zone).occurrences > 1;
-  return repeats
-    ? `${format.format(time)} (${offsetLabel(zoneOffset(time, zone))})`
-    : format.format(time);
+  return repeats ? `${text} (${offsetLabel(zoneOffset(time, zone))})` : text;
 }
