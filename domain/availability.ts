@@ -17,6 +17,7 @@ export type Schedule = Pick<
   | 'weeklyUse'
   | 'turnaroundMinutes'
   | 'dueBack'
+  | 'returnedAt'
   | 'timezone'
 >;
 
@@ -56,6 +57,9 @@ export function busySpans(car: Schedule, within: Span, now: number): Span[] {
       start: start - gap,
       end: end + gap,
     })),
+    ...(car.returnedAt && gap
+      ? [{ start: car.returnedAt, end: car.returnedAt + gap }]
+      : []),
     ...car.blocked,
     ...weeklySpans(car, within),
     ...(overdue ? [{ start: now, end: now + policy.overdueCarHiddenFor }] : []),

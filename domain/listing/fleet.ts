@@ -32,7 +32,13 @@ export function weekOfCar(car: Vehicle, first: Day, now: number): FleetDay[] {
     start: rangeOf(first).start,
     end: rangeOf(addDays(first, 6)).end,
   };
-  const routineAlone = { ...car, booked: [], blocked: [], dueBack: null };
+  const routineAlone = {
+    ...car,
+    booked: [],
+    blocked: [],
+    dueBack: null,
+    turnaroundMinutes: 0,
+  };
   const spans = {
     // An overdue trip goes on until the car is back.
     trip: car.booked.map(({ start, end }) => ({

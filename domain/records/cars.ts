@@ -78,6 +78,8 @@ export type Vehicle = PublicTerms &
     blocked: Span[];
     /** The end of the active trip, while there is one. */
     dueBack: number | null;
+    /** When its last trip ended, once it has had one. */
+    returnedAt?: number;
     tripCount: number;
     createdAt: number;
   };

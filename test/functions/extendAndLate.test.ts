@@ -124,3 +124,14 @@ test('a renter whose car never came back is refunded, though the sweep ran after
     { refunded: 5500 },
   ]);
 });
+
+test('the gap between trips still holds once the car is back', async () => {
+  const { renter, car } = await world.trip('completed', {
+    car: { turnaroundMinutes: 240 },
+  });
+  const bookIn = inHours => outcomeOf(world.book(renter, car, { inHours }));
+  expect([await bookIn(3.75), await bookIn(4)]).toEqual([
+    'justBooked',
+    'accepted',
+  ]);
+});

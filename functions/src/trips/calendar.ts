@@ -33,6 +33,9 @@ export async function keepCalendar(
   if (had?.isOut || has?.isOut) {
     work.update('vehicles', vehicleId, { dueBack: has?.isOut ? end : null });
   }
+  if (after.completedAt) {
+    work.update('vehicles', vehicleId, { returnedAt: after.completedAt });
+  }
 
   const block = { id, vehicleId, hostId, start, end };
   if (has) {
