@@ -29,16 +29,27 @@ const actionOf = request =>
 /** Taps Pay, and keeps the call from the server until the test lets it go. */
 async function payHeldUp(page) {
   let held;
-  await page.route('**/api', route => {
-    const request = route.request();
-    held ??= actionOf(request) === 'trip.book' ? route : undefined;
-    // Leaving the page drops the call, and the app's own retry must wait too.
-    const isHeld = held && request.postData() === held.request().postData();
-    return isHeld || route.continue();
-  });
+  await page.route('**/api', route =>
+    !held && actionOf(route.request()) === 'trip.book'
+      ? (held = route)
+      : route.continue(),
+  );
   await tap(page, /^Pay/);
   await expect.poll(() => !!held).toBe(true);
   return held;
+}
+
+/** Taps Pay, and gives the call, which never leaves: a held one can slip out on reload. */
+async function payUnsent(page) {
+  await page.evaluate(() => {
+    const send = window.fetch;
+    window.fetch = (url, request) =>
+      String(request?.body).includes('trip.book')
+        ? new Promise(() => (window.unsent = JSON.parse(request.body).data))
+        : send(url, request);
+  });
+  await tap(page, /^Pay/);
+  return (await page.waitForFunction(() => window.unsent)).jsonValue();
 }
 
 test('acceptance 4: five hours cost $55', async ({ world, open }) => {
@@ -217,11 +228,11 @@ test('resume: an app killed during payment comes back to the truth', async ({
   await button(page, 'Pay $33').waitFor();
   // By now the search suggests a later hour, but Checkout keeps its own.
   await world.setClock(june(2, 7) + 45 * 60_000);
-  const sent = (await payHeldUp(page)).request().postDataJSON().data;
+  const sent = await payUnsent(page);
   await page.goto('/');
   await tap(page, /^Check your payment/);
   await expect(shown(page, 'Your payment was interrupted')).toBeVisible();
-  const repeated = (await payHeldUp(page)).request().postDataJSON().data;
+  const repeated = await payUnsent(page);
   expect(repeated).toEqual(sent);
   expect(sent.input.start).toBe(june(2, 9));
 
