@@ -129,6 +129,9 @@ test('paging: every car comes once and in order, and a rare one is worth more lo
   const seen = new Set();
   await expect(async () => {
     const drawn = await models(page);
+    // A recycled row takes a moment to reach its place; then it is read again.
+    const top = Number(drawn[0].slice(1));
+    expect(drawn).toEqual(drawn.map((_, index) => `M${top + index}`));
     drawn.forEach(model => seen.add(model));
     await car(page, drawn.at(-1)).evaluate(row => row.scrollIntoView());
     expect(seen.size).toBeGreaterThan(firstPage);
