@@ -13,11 +13,17 @@ const car = (page, model) =>
   page.getByRole('button', { name: new RegExp(`^Ford ${model}\\b`) });
 
 /** The models drawn, from the top down. A list recycles its rows in any order. */
-const models = page =>
-  cars(page).evaluateAll(rows =>
-    rows
-      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-      .map(row => /Ford (\w+)/.exec(row.innerText)[1]),
+const models = (page, { onScreen = false } = {}) =>
+  cars(page).evaluateAll(
+    (rows, margin) =>
+      rows
+        .map(row => ({ row, box: row.getBoundingClientRect() }))
+        .filter(
+          ({ box }) => box.bottom > -margin && box.top < innerHeight + margin,
+        )
+        .sort((a, b) => a.box.top - b.box.top)
+        .map(({ row }) => /Ford (\w+)/.exec(row.innerText)[1]),
+    onScreen ? 0 : Infinity,
   );
 const expectModels = (page, expected) =>
   expect.poll(() => models(page)).toEqual(expected);
@@ -128,7 +134,7 @@ test('paging: every car comes once and in order, and a rare one is worth more lo
   const firstPage = parseInt(heading, 10);
   const seen = new Set();
   await expect(async () => {
-    const drawn = await models(page);
+    const drawn = await models(page, { onScreen: true });
     // A recycled row takes a moment to reach its place; then it is read again.
     const top = Number(drawn[0].slice(1));
     expect(drawn).toEqual(drawn.map((_, index) => `M${top + index}`));
