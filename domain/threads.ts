@@ -1,5 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { rates } from './limits';
+import { withoutOffence } from './offence/filter';
 import type { Message, Stamp, Thread } from './records/messages';
 import type { User } from './records/people';
 import type { Booking, Party } from './records/trips';
@@ -25,8 +26,9 @@ export const withStamp = (
     ['sentAt', 'id'],
   ).slice(-most);
 
+/** A message as the list of threads, the inbox and a push quote it. */
 export function preview(text: string) {
-  const letters = [...text.trim().replace(/\s+/g, ' ')];
+  const letters = [...withoutOffence(text).trim().replace(/\s+/g, ' ')];
   const shown = letters.slice(0, PREVIEW_LENGTH).join('');
   return letters.length > PREVIEW_LENGTH ? `${shown}…` : shown;
 }

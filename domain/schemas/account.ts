@@ -7,7 +7,7 @@ import {
 import { hasPassed } from '../licenceStanding';
 import { limits } from '../limits';
 import { addDays, type Day } from '../zones';
-import { wordsField } from './fields';
+import { inoffensive, wordsField } from './fields';
 
 // Joi's own case rules follow the phone's language, and Turkish has two i's.
 export const emailField = Joi.string()
@@ -18,7 +18,7 @@ export const emailField = Joi.string()
 
 export const localeField = Joi.string().pattern(/^(en|fr)(-[A-Z]{2})?$/);
 
-export const nameField = wordsField.max(limits.name);
+export const nameField = inoffensive(wordsField.max(limits.name));
 
 /** Gives E.164. A number with no country code is read as one of `country`. */
 const phoneField = (country: string) =>

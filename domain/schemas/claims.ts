@@ -1,7 +1,12 @@
 import Joi from 'joi';
 import { limits } from '../limits';
 import { damageAngles, filedTypes } from '../records/claims';
-import { amountField, idField, noteField, typedMoneyField } from './fields';
+import {
+  amountField,
+  idField,
+  sharedNoteField,
+  typedMoneyField,
+} from './fields';
 
 const angleField = Joi.valid(...damageAngles);
 const photosField = Joi.array()
@@ -17,15 +22,15 @@ export const claimFields = {
     otherwise: Joi.valid(null),
   }),
   amount: amountField.min(1).max(limits.price),
-  note: noteField,
+  note: sharedNoteField,
   photoUrls: photosField.min(1),
 };
 
-export const contestFields = { note: noteField, photoUrls: photosField };
+export const contestFields = { note: sharedNoteField, photoUrls: photosField };
 
 export const markFields = {
   angle: angleField,
-  note: noteField,
+  note: sharedNoteField,
   photoUrl: idField.allow(null),
 };
 

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { limits } from '../limits';
 import { parseMoney } from '../money';
+import { offenceIn, REVERSER } from '../offence/filter';
 
 /** Safe as one segment of a document path; Firestore reserves `__name__`. */
 export const idField = Joi.string().pattern(/^(?!__)[\w-]{1,200}$/);
@@ -19,6 +20,17 @@ export const wordsField = Joi.string()
 
 export const lineField = Joi.string().trim().max(limits.line);
 export const noteField = Joi.string().trim().max(limits.note);
+
+/** For text that another user will read. Its error names the word at fault. */
+export const inoffensive = (field: Joi.StringSchema) =>
+  field.replace(REVERSER, '').custom((text: string, helpers) => {
+    const word = offenceIn(text);
+    return word ? helpers.error('text.offensive', { word }) : text;
+  });
+
+export const sharedLineField = inoffensive(lineField);
+
+export const sharedNoteField = inoffensive(noteField);
 
 export const pointFields = {
   lat: Joi.number().min(-90).max(90),

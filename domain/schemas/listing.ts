@@ -13,8 +13,9 @@ import { addDays } from '../zones';
 import {
   amountField,
   idField,
-  lineField,
-  noteField,
+  inoffensive,
+  sharedLineField,
+  sharedNoteField,
   pointFields,
   wordsField,
 } from './fields';
@@ -58,22 +59,24 @@ export const routineFields = {
 };
 
 export const listingFields = {
-  make: name,
-  model: name,
+  make: inoffensive(name),
+  model: inoffensive(name),
   year: whole(1900, 2100),
   type: Joi.valid(...vehicleTypes),
-  plate: lineField.max(15).uppercase(),
+  plate: sharedLineField.max(15).uppercase(),
   seats: whole(1, MOST_SEATS),
   fuel: Joi.valid(...fuels),
   transmission: Joi.valid(...transmissions),
-  description: noteField.allow(''),
-  houseRules: Joi.array().items(lineField.optional()).max(limits.houseRules),
+  description: sharedNoteField.allow(''),
+  houseRules: Joi.array()
+    .items(sharedLineField.optional())
+    .max(limits.houseRules),
   photoUrls: Joi.array()
     .items(idField.optional())
     .unique()
     .min(1)
     .max(limits.listingPhotos),
-  address: lineField,
+  address: sharedLineField,
   ...pointFields,
   currency: Joi.string().custom((code: string, helpers) =>
     isCurrency(code) ? code : helpers.error('any.only'),
@@ -86,7 +89,7 @@ export const listingFields = {
   deliveryRadiusKm: Joi.number().min(0).max(200),
   deliveryFee: price,
   accessMethod: Joi.valid(...accessMethods),
-  lockboxCode: lineField
+  lockboxCode: sharedLineField
     .max(20)
     .when('accessMethod', { is: 'connected', then: Joi.allow(null) }),
   ...routineFields,

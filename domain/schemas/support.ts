@@ -1,7 +1,8 @@
 import Joi from 'joi';
 import { reportReasons } from '../records/support';
-import { noteField, typedMoneyField } from './fields';
+import { noteField, sharedNoteField, typedMoneyField } from './fields';
 
+// Only support reads a question or a report, so either may quote any word.
 export const questionFields = { text: noteField };
 
 export const reportFields = {
@@ -13,7 +14,7 @@ export const reportFields = {
   }),
 };
 
-export const reasonFields = { reason: noteField };
+export const reasonFields = { reason: sharedNoteField };
 
 export const questionForm = Joi.object(questionFields);
 

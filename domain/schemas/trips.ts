@@ -1,6 +1,6 @@
 import Joi from 'joi';
-import { noteField } from './fields';
+import { sharedNoteField } from './fields';
 
-export const declineSchema = Joi.object({ note: noteField.allow('') });
+export const declineSchema = Joi.object({ note: sharedNoteField.allow('') });
 
-export const hostCancelSchema = Joi.object({ note: noteField });
+export const hostCancelSchema = Joi.object({ note: sharedNoteField });

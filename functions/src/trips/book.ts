@@ -12,6 +12,7 @@ import {
   idField,
   lineField,
   pointFields,
+  sharedLineField,
   timeField,
 } from '@domain/schemas/fields';
 import { refuseIf, type Actions } from '../core/action';
@@ -105,7 +106,9 @@ export const bookActions: Actions<'trip.book'> = {
       vehicleId: idField,
       start: timeField,
       end: timeField,
-      delivery: Joi.object({ ...pointFields, address: lineField }).allow(null),
+      delivery: Joi.object({ ...pointFields, address: sharedLineField }).allow(
+        null,
+      ),
       cardId: lineField,
       total: amountField,
       currency: Joi.string().length(3),

@@ -8,7 +8,7 @@ import {
 import {
   amountField,
   idField,
-  noteField,
+  sharedNoteField,
   readingsFields,
 } from '@domain/schemas/fields';
 import { refuseIf, type Actions, type UserCall } from '../core/action';
@@ -48,8 +48,8 @@ export const moveActions: Actions<
   | 'trip.gotIn'
 > = {
   'trip.accept': moveAction('accept', {}, 'member'),
-  'trip.decline': moveAction('decline', { note: noteField.allow('') }),
-  'trip.cancelAsHost': moveAction('cancelAsHost', { note: noteField }),
+  'trip.decline': moveAction('decline', { note: sharedNoteField.allow('') }),
+  'trip.cancelAsHost': moveAction('cancelAsHost', { note: sharedNoteField }),
   'trip.correctReadings': moveAction('correctReadings', readingsFields),
   'trip.reportLockedOut': moveAction('reportLockedOut', {}),
   'trip.gotIn': {

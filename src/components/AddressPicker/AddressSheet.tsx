@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Point } from '@domain/geo';
-import { lineField } from '@domain/schemas/fields';
+import { sharedLineField } from '@domain/schemas/fields';
 import type { MapProps } from '@/device/device';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useJoiForm } from '@/hooks/useJoiForm';
@@ -33,7 +33,7 @@ type Props = {
   onClose(): void;
 };
 
-const schema = Joi.object({ address: lineField });
+const schema = Joi.object({ address: sharedLineField });
 
 /** An address as free text, and its point as a pin on the map. */
 export function AddressSheet(props: Props) {

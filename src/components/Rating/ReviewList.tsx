@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { withoutOffence } from '@domain/offence/filter';
 import type { Query } from '@domain/queries/query';
 import type { Review } from '@domain/records/messages';
 import { useFormat } from '@/hooks/useFormat';
@@ -44,7 +45,7 @@ export function ReviewItem({ review }: { review: Review }) {
           />
         )}
       </Row>
-      {!!review.comment && <Text>{review.comment}</Text>}
+      {!!review.comment && <Text>{withoutOffence(review.comment)}</Text>}
     </Column>
   );
 }

@@ -34,6 +34,7 @@ export const messages = {
       refused: 'Not sent. You cannot message this person at the moment.',
     },
     discard: 'Delete',
+    reveal: 'Show the hidden words',
     report: 'Report this message',
     deleted:
       'This person has deleted their account, so they cannot get messages.',

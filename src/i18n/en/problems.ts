@@ -13,6 +13,7 @@ export const problems = {
   'string.length': 'Use exactly {#limit} characters.',
   'string.email': 'Enter an address such as ana@example.com.',
   'string.pattern.base': invalid,
+  'text.offensive': 'Others will read this, so leave out “{#word}”.',
   'number.base': 'Enter a number.',
   'number.unsafe': 'That number is too large.',
   'number.integer': 'Enter a whole number.',

@@ -34,6 +34,7 @@ export const messages = {
         'Non envoyé. Vous ne pouvez pas écrire à cette personne pour le moment.',
     },
     discard: 'Supprimer',
+    reveal: 'Afficher les mots masqués',
     report: 'Signaler ce message',
     deleted:
       'Cette personne a supprimé son compte et ne peut plus recevoir de messages.',

@@ -13,6 +13,7 @@ export const problems = {
   'string.length': 'Exactement {#limit} caractères.',
   'string.email': 'Saisissez une adresse comme ana@example.com.',
   'string.pattern.base': invalid,
+  'text.offensive': 'D’autres liront ce texte : retirez « {#word} ».',
   'number.base': 'Saisissez un nombre.',
   'number.unsafe': 'Ce nombre est trop grand.',
   'number.integer': 'Saisissez un nombre entier.',

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { withoutOffence } from '@domain/offence/filter';
 import type { Message } from '@domain/records/messages';
 import { addDays, dayOf } from '@domain/zones';
 import { Bubble } from '@/components/Bubble/Bubble';
@@ -38,7 +40,9 @@ type SentProps = {
 
 export function SentMessage({ message, zone, onChoose }: SentProps) {
   const { t } = useTranslation('messages');
-  const { text, sentAt, senderId } = message;
+  const { sentAt, senderId } = message;
+  // Its sender sees it masked too, and so knows what the other has read.
+  const text = useMemo(() => withoutOffence(message.text), [message.text]);
   const time = useFormat().time(sentAt, zone, 'clock');
   return senderId === useMe().id ? (
     <View
@@ -107,6 +111,7 @@ export function MessageSheet({
 }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
+  const [shown, setShown] = useState(() => withoutOffence(message.text));
   function report() {
     onClose();
     navigation.navigate('Report', { kind: 'message', id: message.id });
@@ -123,8 +128,17 @@ export function MessageSheet({
       onClose={onClose}
     >
       <Text selectable variant="field">
-        {message.text}
+        {shown}
       </Text>
+      {shown !== message.text && (
+        <Button
+          kind="outline"
+          small
+          icon="eye-outline"
+          label={t('thread.reveal')}
+          onPress={() => setShown(message.text)}
+        />
+      )}
     </ConfirmSheet>
   );
 }
