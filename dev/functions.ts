@@ -28,7 +28,8 @@ async function openServer() {
   return { ...connect(), now: () => Date.now() + offset };
 }
 
-export const { api, photo, created } = createFunctions(openServer);
+export const { api, photo, deleteAccount, created } =
+  createFunctions(openServer);
 
 export const sweepNow = onRequest(async (_request, response) => {
   await sweepJobs(await openServer());

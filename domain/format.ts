@@ -8,6 +8,15 @@ export const languageOf = (locale: string): Language =>
 export const carName = (car: { make: string; model: string }) =>
   `${car.make} ${car.model}`;
 
+/** Fills each `{{name}}` in one pass, so that braces in a user's words stay text. */
+export const fillIn = (
+  template: string,
+  words: Partial<Record<string, string | number>>,
+) =>
+  template
+    .replace(/{{(\w+)}}/g, (_, name: string) => `${words[name] ?? ''}`)
+    .trim();
+
 const clock = { hour: 'numeric', minute: '2-digit' } as const;
 const date = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 

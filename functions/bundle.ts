@@ -3,7 +3,12 @@ import { pick } from 'es-toolkit';
 import type { BuildOptions } from 'esbuild';
 import { dependencies } from '../package.json';
 
-const external = ['firebase-admin', 'firebase-functions', 'sharp'] as const;
+const external = [
+  '@fontsource-variable/inter',
+  'firebase-admin',
+  'firebase-functions',
+  'sharp',
+] as const;
 
 /**
  * Makes a folder that Firebase can load by itself, and gives the options that

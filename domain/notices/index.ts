@@ -1,4 +1,4 @@
-import { formatTime, languageOf } from '../format';
+import { fillIn, formatTime, languageOf } from '../format';
 import { formatMoney } from '../money';
 import { accountNotices } from './account';
 import { claimsNotices } from './claims';
@@ -35,11 +35,6 @@ export function wordNotice(
     amount: money && formatMoney(money.amount, money.currency, locale),
     time: time && formatTime(time.at, time.zone, 'moment', locale),
   };
-  // One pass, so that braces in a user's note stay text.
-  const fill = (template: string) =>
-    template
-      .replace(/{{(\w+)}}/g, (_, name: string) => words[name] ?? '')
-      .trim();
   const [title, body] = noticeRows[kind][languageOf(locale)];
-  return { title: fill(title), body: fill(body) };
+  return { title: fillIn(title, words), body: fillIn(body, words) };
 }

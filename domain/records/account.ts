@@ -1,7 +1,7 @@
 export const identityProviders = ['apple', 'google'] as const;
 export type IdentityProvider = (typeof identityProviders)[number];
 
-/** The latest code mailed to an address. Its id is a keyed hash of the address. */
+/** The latest code for one address and purpose. Its id is a keyed hash of both. */
 type SignInCode = {
   id: string;
   codeHash: string;
@@ -10,7 +10,7 @@ type SignInCode = {
   sentBy: string;
   missedBy: string[];
   usedBy: string | null;
-  /** Whom it signed in. */
+  /** Whose account it opened. */
   userId: string | null;
 };
 

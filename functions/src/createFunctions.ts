@@ -38,6 +38,15 @@ export function createFunctions(
         .send(jpeg);
     }),
 
+    deleteAccount: onRequest(
+      { secrets, memory: '512MiB' },
+      async (request, response) => {
+        // Loaded on first use, so that no other function starts slower for it.
+        const { serveDeletionPage } = await import('./deletionPage/serve');
+        await serveDeletionPage(await openServer(), request, response);
+      },
+    ),
+
     sweep: onSchedule(
       {
         secrets,

@@ -6,7 +6,7 @@ import type { Server } from './core/server';
 import { actions, jobHandlers, triggers } from './registry';
 
 // Work left after the response loses its CPU, so the outbox is emptied first.
-async function invoke<Result>(
+export async function invoke<Result>(
   server: Server,
   body: (run: Run) => Promise<Result>,
 ) {

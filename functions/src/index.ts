@@ -14,7 +14,7 @@ const identityKeys = {
   ),
 };
 
-export const { api, photo, sweep, created } = createFunctions(
+export const { api, photo, deleteAccount, sweep, created } = createFunctions(
   once(() => connectServer(app, settingsFrom(process.env), identityKeys)),
   [...secretNames],
 );

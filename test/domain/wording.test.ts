@@ -1,5 +1,6 @@
 import { flattenObject, isString, mapValues, pickBy } from 'es-toolkit';
 import { noticeRows } from '@domain/notices';
+import { pageWords } from '@server/deletionPage/words';
 import * as en from '@/i18n/en';
 import * as fr from '@/i18n/fr';
 
@@ -7,6 +8,7 @@ const stringsOf = (language, areas) =>
   pickBy(
     flattenObject({
       ...areas,
+      deletionPage: pageWords[language],
       notices: mapValues(noticeRows, row => row[language]),
     }),
     isString,

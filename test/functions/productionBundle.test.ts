@@ -26,7 +26,7 @@ test('the production bundle holds no dev code, loads, and names a missing settin
     stdio: 'pipe',
   });
   expect(JSON.parse(output)).toEqual({
-    names: ['api', 'created', 'photo', 'sweep'],
+    names: ['api', 'created', 'deleteAccount', 'photo', 'sweep'],
     refusal: { code: 'settingMissing', facts: { name: 'MINIMUM_APP_VERSION' } },
   });
 });

@@ -29,7 +29,7 @@ export const accountActions: Actions<keyof AccountCalls> = {
   'signIn.sendCode': {
     access: 'anyone',
     input: { email: emailField, locale: localeField },
-    run: sendCode,
+    run: (call, input) => sendCode(call, 'signIn', input),
   },
   'signIn.withCode': {
     access: 'anyone',

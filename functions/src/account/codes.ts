@@ -3,18 +3,24 @@ import { union } from 'es-toolkit';
 import type { InputOf } from '@domain/api';
 import type { Job } from '@domain/records/machinery';
 import { Refused } from '@domain/refusal';
-import { codeRules, wordCodeMail } from '@domain/signIn';
+import { codeRules, wordCodeMail, type CodePurpose } from '@domain/signIn';
 import { refuseIf, type OpenCall } from '../core/action';
 import { spendRate } from '../core/rateLimit';
 import type { Run, Work } from '../core/run';
+import type { Server } from '../core/server';
 import { keyedHash } from './keyedHash';
+
+/** Each purpose has a code of its own, which is good for nothing else. */
+export const codeId = (server: Server, purpose: CodePurpose, email: string) =>
+  keyedHash(server, 'codeId', purpose, email);
 
 // Mailed here and not by a job, which would have to store the code in clear.
 export async function sendCode(
   call: OpenCall,
+  purpose: CodePurpose,
   { email, locale }: InputOf<'signIn.sendCode'>,
 ) {
-  const id = keyedHash(call, 'email', email);
+  const id = codeId(call, purpose, email);
   const { digits, lasts } = codeRules;
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
   const isStored = async (work: Work) =>
@@ -24,7 +30,7 @@ export async function sendCode(
     if (await isStored(work)) {
       return true;
     }
-    await spendRate(work, 'signInCode', id);
+    await spendRate(work, 'signInCode', keyedHash(call, 'email', email));
     const expiresAt = work.now + lasts;
     work.set('signInCodes', {
       id,
@@ -42,7 +48,7 @@ export async function sendCode(
     return;
   }
   try {
-    await call.mail.send({ to: email, ...wordCodeMail(code, locale) });
+    await call.mail.send({ to: email, ...wordCodeMail(purpose, code, locale) });
   } catch (error) {
     // Otherwise a repeat of this request would take the code as sent.
     await call.transact(
@@ -53,12 +59,13 @@ export async function sendCode(
 }
 
 /** Uses the code up, in one transaction with `admit`, which gives the user's id. */
-export async function spendCode(
+export async function spendCode<UserId extends string | null>(
   call: OpenCall,
+  purpose: CodePurpose,
   { email, code }: { email: string; code: string },
-  admit: (work: Work) => Promise<string>,
+  admit: (work: Work) => Promise<UserId>,
 ) {
-  const id = keyedHash(call, 'email', email);
+  const id = codeId(call, purpose, email);
   const outcome = await call.transact(async work => {
     const stored = await work.get('signInCodes', id);
     if (

@@ -35,13 +35,18 @@ export async function signInWithCode(
 ) {
   const identity = proof && (await verifyIdentity(call, proof));
   refuseIf(identity && identity.email !== email && 'platformRefused');
-  const userId = await spendCode(call, { email, code }, async work => {
-    const id = await accountFor(work, email, locale);
-    if (identity) {
-      await link(work, id, identity);
-    }
-    return id;
-  });
+  const userId = await spendCode(
+    call,
+    'signIn',
+    { email, code },
+    async work => {
+      const id = await accountFor(work, email, locale);
+      if (identity) {
+        await link(work, id, identity);
+      }
+      return id;
+    },
+  );
   return { token: await call.auth.createCustomToken(userId) };
 }
 

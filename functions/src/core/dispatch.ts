@@ -14,6 +14,7 @@ import {
   type UserCall,
 } from './action';
 import type { Run, Transact } from './run';
+import type { Server } from './server';
 
 type Request = { action: ActionName; requestId: string; input: unknown };
 
@@ -100,6 +101,9 @@ async function runAsUser(
   }
 }
 
+export const requestKey = (...parts: unknown[]) =>
+  createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 24);
+
 function perform(
   run: Run,
   actions: Actions,
@@ -108,17 +112,12 @@ function perform(
 ) {
   refuseIf(!Object.hasOwn(actions, request.action) && 'notFound');
   const action = actions[request.action] as AnyAction;
-  const key = createHash('sha256')
-    .update(
-      JSON.stringify([
-        userId,
-        request.action,
-        request.requestId,
-        request.input,
-      ]),
-    )
-    .digest('hex')
-    .slice(0, 24);
+  const key = requestKey(
+    userId,
+    request.action,
+    request.requestId,
+    request.input,
+  );
   const call = { ...run, key };
   return action.access === 'anyone'
     ? action.run(call, checked(schemaOf(action), request.input))
@@ -128,15 +127,42 @@ function perform(
 const bookingIdIn = (value: unknown) =>
   (value as { bookingId?: unknown } | null | undefined)?.bookingId;
 
-/** Answers one request with a result or a refusal. Only a fault is thrown. */
-export async function dispatch(
+/** Logs how `body` ends, and gives its result or refusal. Only a fault is thrown. */
+export async function replyOf<Result>(
+  { log }: Server,
+  fields: Record<string, unknown>,
+  body: () => Promise<Result>,
+) {
+  try {
+    const result = await body();
+    log.info('Action done', fields);
+    return { result };
+  } catch (error) {
+    if (error instanceof Refused) {
+      const { code, facts } = error.refusal;
+      if (code === 'settingMissing') {
+        log.error('Setting missing', { ...fields, ...facts });
+      } else {
+        log.info('Action refused', { ...fields, code });
+      }
+      return { refusal: error.refusal };
+    }
+    log.error('Action failed', { ...fields, error: String(error) });
+    if (error instanceof GatewayDown) {
+      return { refusal: new Refused('serviceDown').refusal };
+    }
+    throw error;
+  }
+}
+
+export function dispatch(
   run: Run,
   actions: Actions,
   userId: string | null,
   raw: unknown,
 ) {
   const fields: Record<string, unknown> = { userId };
-  try {
+  return replyOf(run, fields, async () => {
     const request = checked(envelope, raw);
     fields.action = request.action;
     fields.requestId = request.requestId;
@@ -146,22 +172,6 @@ export async function dispatch(
       : bookingId;
     const result = (await perform(run, actions, userId, request)) ?? null;
     fields.bookingId ??= bookingIdIn(result);
-    run.log.info('Action done', fields);
-    return { result };
-  } catch (error) {
-    if (error instanceof Refused) {
-      const { code, facts } = error.refusal;
-      if (code === 'settingMissing') {
-        run.log.error('Setting missing', { ...fields, ...facts });
-      } else {
-        run.log.info('Action refused', { ...fields, code });
-      }
-      return { refusal: error.refusal };
-    }
-    run.log.error('Action failed', { ...fields, error: String(error) });
-    if (error instanceof GatewayDown) {
-      return { refusal: new Refused('serviceDown').refusal };
-    }
-    throw error;
-  }
+    return result;
+  });
 }

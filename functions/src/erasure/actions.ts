@@ -4,7 +4,7 @@ import type { InputOf } from '@domain/api';
 import type { ErasureCalls } from '@domain/api/erasure';
 import { limits } from '@domain/limits';
 import { amountField, idField } from '@domain/schemas/fields';
-import { keyedHash } from '../account/keyedHash';
+import { codeId } from '../account/codes';
 import { refuseIf, type Actions, type UserCall } from '../core/action';
 import type { Work } from '../core/run';
 import { commitmentsOf, endCommitments } from './commitments';
@@ -37,7 +37,7 @@ async function closeAccount(work: Work, call: UserCall) {
   work.delete('favourites', id);
   work.delete('sendingLogs', id);
   if (email) {
-    work.delete('signInCodes', keyedHash(call, 'email', email));
+    work.delete('signInCodes', codeId(call, 'signIn', email));
   }
   work.owe('deleteLogin', id);
   work.owe('eraseAccount', id);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { DeletionPreview, TripToEnd } from '@domain/api/erasure';
+import { refundWording } from '@domain/deletionWords';
 import { Callout } from '@/components/Callout/Callout';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { RowGroup } from '@/components/Section/RowGroup';
@@ -16,7 +17,7 @@ function TripRow({ trip }: { trip: TripToEnd }) {
     <ListRow
       icon={party === 'host' ? 'key-outline' : 'car-outline'}
       tone={refund < total ? 'waiting' : 'brand'}
-      title={t(`trips.${party === 'renter' && !refund ? 'started' : party}`, {
+      title={t(`trips.${refundWording(trip)}`, {
         refund: money(refund, currency),
         total: money(total, currency),
       })}
