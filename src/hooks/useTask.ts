@@ -16,6 +16,9 @@ export function useTask<Args extends unknown[], Result>(
   const online = useOnline();
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  if (online && refusal?.code === 'offline') {
+    setRefusal(null);
+  }
 
   async function run(...args: Args): Promise<Outcome<Result>> {
     setRefusal(null);

@@ -88,7 +88,7 @@ export function useCheckout(car: Vehicle, open: OpenBooking) {
     /** Why paying cannot be tried. */
     obstacle: busy ? null : obstacle,
     /** Why the last try failed. */
-    refusal: online && refusal?.code === 'offline' ? null : refusal,
+    refusal,
     /** The price that the renter agreed to, once it is no longer the car's. */
     oldPrice: busy || isEqual(seen, price) ? null : seen,
     acceptPrice: () => amend({ seen: price }),

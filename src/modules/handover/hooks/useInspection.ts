@@ -90,7 +90,6 @@ export function useInspection(
     }
   }, [waitIsOver]);
 
-  const refusal = writing.refusal ?? handing.refusal;
   return {
     kind,
     photos,
@@ -100,7 +99,7 @@ export function useInspection(
     isHeld,
     isCalling: handing.busy,
     busy: isHeld || readings.form.formState.isSubmitting,
-    refusal: online && refusal?.code === 'offline' ? null : refusal,
+    refusal: writing.refusal ?? handing.refusal,
     doubt,
     dismissDoubt: () => setDoubt(null),
     vouch() {
