@@ -1,29 +1,16 @@
-import type { ReactNode } from 'react';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 import { Tappable } from '../Button/Tappable';
-import { Icon, type IconName } from '../Icon/Icon';
-import { Column, Row } from '../Layout/Layout';
-import { Text } from '../Text/Text';
+import { Icon } from '../Icon/Icon';
+import { ListRow, type ListRowProps } from '../ListRow/ListRow';
 
-type Props = {
-  title: string;
-  detail?: string;
-  icon?: IconName;
-  aside?: ReactNode;
+type Props = Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'aside'> & {
   chosen: boolean;
   onPress(): void;
 };
 
 /** One of several options, as a radio card. */
-export function ChoiceCard({
-  title,
-  detail,
-  icon,
-  aside,
-  chosen,
-  onPress,
-}: Props) {
+export function ChoiceCard({ icon, aside, chosen, onPress, ...words }: Props) {
   const styles = useStyles();
   return (
     <Tappable
@@ -32,30 +19,27 @@ export function ChoiceCard({
       onPress={onPress}
       style={[styles.card, chosen && styles.chosen]}
     >
-      <Row gap={12}>
-        {icon && <Icon name={icon} size={22} colour="brandText" />}
-        <Column gap={2} grow>
-          <Text variant="row">{title}</Text>
-          {!!detail && (
-            <Text variant="meta" colour="muted">
-              {detail}
-            </Text>
-          )}
-        </Column>
-        {aside}
-        <Icon
-          name={chosen ? 'radio-button-on' : 'radio-button-off'}
-          size={22}
-          colour={chosen ? 'brandText' : 'muted'}
-        />
-      </Row>
+      <ListRow
+        {...words}
+        leading={icon && <Icon name={icon} size={22} colour="brandText" />}
+        aside={
+          <>
+            {aside}
+            <Icon
+              name={chosen ? 'radio-button-on' : 'radio-button-off'}
+              size={22}
+              colour={chosen ? 'brandText' : 'muted'}
+            />
+          </>
+        }
+      />
     </Tappable>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   card: {
-    padding: 14,
+    paddingHorizontal: 14,
     borderWidth: 1.5,
     borderRadius: radius.card,
     borderColor: palette.line,

@@ -14,7 +14,7 @@ import { TwoAcross } from './TwoAcross';
 const signed = (value: number) =>
   value > 0 ? `+${value}` : String(value).replace('-', '−');
 
-function Figure({ label, value }: { label: string; value: string }) {
+function Measure({ label, value }: { label: string; value: string }) {
   return (
     <Column gap={0} accessible role="group" aria-label={`${label}: ${value}`}>
       <Text variant="total">{value}</Text>
@@ -40,13 +40,13 @@ export function TripReadings({ booking }: { booking: Booking }) {
       {usage && (
         <Column style={styles.usage}>
           <TwoAcross>
-            <Figure
+            <Measure
               label={t('readings.driven')}
               value={
                 usage.odometerKm < 0 ? '?' : format.distance(usage.odometerKm)
               }
             />
-            <Figure
+            <Measure
               label={t(`readings.${energy}Change`)}
               value={t('readings.percent', { level: signed(usage.fuelPct) })}
             />

@@ -9,9 +9,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
-type FigureProps = { label: string; value: string; starred?: boolean };
+type TallyProps = { label: string; value: string; starred?: boolean };
 
-function Figure({ label, value, starred }: FigureProps) {
+function Tally({ label, value, starred }: TallyProps) {
   return (
     <Column accessible gap={2} grow style={useStyles().figure}>
       <Row gap={4} justify="center">
@@ -49,18 +49,18 @@ export function PersonSummary({ profile }: { profile: Profile }) {
       </Column>
       <Column gap={8}>
         <Row align="stretch">
-          <Figure
+          <Tally
             label={t('person.rating')}
             value={
               isRated ? rating(profile.ratingAvg) : t('common:rating.none')
             }
             starred={isRated}
           />
-          <Figure
+          <Tally
             label={t('person.rented')}
             value={number(profile.tripsRented)}
           />
-          <Figure label={t('person.hosted')} value={number(tripsHosted)} />
+          <Tally label={t('person.hosted')} value={number(tripsHosted)} />
         </Row>
         {count > 0 && (
           <Callout tone="waiting" text={t('person.cancellations', { count })} />

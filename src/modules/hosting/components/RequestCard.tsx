@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { carName } from '@domain/format';
 import type { Booking } from '@domain/records/trips';
-import { dayOf } from '@domain/zones';
 import { RuledCard } from '@/components/Card/Card';
 import { Column, Row } from '@/components/Layout/Layout';
 import { ListRow } from '@/components/ListRow/ListRow';
@@ -11,6 +10,7 @@ import { RequestAnswer } from '@/components/Request/RequestAnswer';
 import { Figure } from '@/components/Price/Figure';
 import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useSpanText } from '@/hooks/useSpanText';
 import { CarThumb } from './CarThumb';
 
 export function RequestCard({ booking }: { booking: Booking }) {
@@ -19,8 +19,7 @@ export function RequestCard({ booking }: { booking: Booking }) {
   const format = useFormat();
   const { id: bookingId, start, end, timezone, delivery } = booking;
   const car = carName(booking.car);
-  const endsThatDay = dayOf(start, timezone) === dayOf(end, timezone);
-  const until = format.time(end, timezone, endsThatDay ? 'clock' : 'moment');
+  const times = useSpanText(booking, timezone);
   return (
     <Column role="group" aria-label={t('needs.request', { car })}>
       <RuledCard>
@@ -28,7 +27,7 @@ export function RequestCard({ booking }: { booking: Booking }) {
           <ListRow
             leading={<CarThumb photoUrl={booking.car.photoUrl} />}
             title={car}
-            detail={`${format.time(start, timezone)} – ${until}`}
+            detail={times}
             onPress={() => navigation.navigate('Trip', { bookingId })}
           />
           <Row justify="space-between" wrap>

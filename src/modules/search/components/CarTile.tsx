@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { carName } from '@domain/format';
 import type { Vehicle } from '@domain/records/cars';
 import { Tappable } from '@/components/Button/Tappable';
+import { CarSpecs } from '@/components/CarList/CarSpecs';
 import { HeartButton } from '@/components/Favourite/HeartButton';
-import { Icon, type IconName } from '@/components/Icon/Icon';
+import { Icon } from '@/components/Icon/Icon';
 import { Column, Row } from '@/components/Layout/Layout';
 import { PublicPhoto } from '@/components/Photo/Photo';
 import { RatingSummary } from '@/components/Rating/Rating';
@@ -14,17 +15,6 @@ import { useOpenCar } from '@/hooks/useCar';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, sizes } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
-
-function Fact({ icon, label }: { icon: IconName; label: string }) {
-  return (
-    <Row gap={4} style={useStyles().fact}>
-      <Icon name={icon} size={13} colour="muted" />
-      <Text variant="meta" colour="muted">
-        {label}
-      </Text>
-    </Row>
-  );
-}
 
 type Props = {
   car: Vehicle;
@@ -74,24 +64,7 @@ function Tile({ car, km, offer, delivered, greyed }: Props) {
               {details.filter(Boolean).join(' · ')}
             </Text>
           </Column>
-          <Row gap={6} wrap>
-            <Fact
-              icon="people-outline"
-              label={t('common:seats', { count: car.seats })}
-            />
-            <Fact
-              icon="cog-outline"
-              label={t(`common:transmissions.${car.transmission}`)}
-            />
-            <Fact
-              icon={
-                car.fuel === 'electric'
-                  ? 'battery-charging-outline'
-                  : 'water-outline'
-              }
-              label={t(`common:fuels.${car.fuel}`)}
-            />
-          </Row>
+          <CarSpecs car={car} />
           <Row wrap justify="space-between" style={styles.prices}>
             <Row gap={10} wrap style={styles.rates}>
               {rate(car.priceHour, t('car.perHour'))}
@@ -148,12 +121,6 @@ const useStyles = themedStyles(palette => ({
   },
   heart: { position: 'absolute', top: 6, right: 6 },
   body: { padding: 14, paddingTop: 12 },
-  fact: {
-    paddingHorizontal: 8,
-    paddingVertical: 3,
-    borderRadius: radius.chip,
-    backgroundColor: palette.sunken,
-  },
   prices: { rowGap: 2 },
   rates: { flexShrink: 1, rowGap: 0 },
 }));
