@@ -29,13 +29,14 @@ export function ProgressStrip({ booking }: { booking: Booking }) {
       aria-label={`${position}: ${names[reached]}`}
     >
       {names.map((name, index) => (
-        <Column key={name} gap={6} grow>
+        <Column key={name} gap={6} style={styles.stage}>
           <View style={[styles.bar, index <= reached && styles.reached]} />
           <Text
             variant={index === reached ? 'metaStrong' : 'meta'}
             colour={index === reached ? 'brandText' : 'muted'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            style={styles.name}
           >
             {name}
           </Text>
@@ -46,6 +47,9 @@ export function ProgressStrip({ booking }: { booking: Booking }) {
 }
 
 const useStyles = themedStyles(palette => ({
+  // Equal, until a long name needs some of a short one's room.
+  stage: { flexGrow: 1, flexShrink: 1 },
+  name: { minWidth: 56 },
   bar: { height: 5, borderRadius: 3, backgroundColor: palette.line },
   reached: { backgroundColor: palette.brandText },
 }));
