@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRepaired } from '@domain/claims/damage';
 import { damageOfCar } from '@domain/queries/claims';
 import type { Vehicle } from '@domain/records/cars';
 import type { DamageMark } from '@domain/records/claims';
 import { Badge } from '@/components/Badge/Badge';
-import { Button } from '@/components/Button/Button';
 import { RuledCard } from '@/components/Card/Card';
 import { MarkEntry } from '@/components/Evidence/MarkEntry';
 import { Row } from '@/components/Layout/Layout';
@@ -13,7 +11,7 @@ import { Loaded } from '@/components/Loaded/Loaded';
 import { ShowMore } from '@/components/Loaded/ShowMore';
 import { PrivatePhoto } from '@/components/Photo/Photo';
 import { Section } from '@/components/Section/Section';
-import { ConfirmSheet } from '@/components/Sheet/ConfirmSheet';
+import { ConfirmButton } from '@/components/Sheet/ConfirmButton';
 import { Text } from '@/components/Text/Text';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,7 +20,6 @@ import { usePagedList } from '@/hooks/useRecords';
 function Repair({ mark, zone }: { mark: DamageMark; zone: string }) {
   const { t } = useTranslation('claims');
   const format = useFormat();
-  const [isAsking, setAsking] = useState(false);
   const { run, busy, refusal } = useAction('damage.repair');
   if (isRepaired(mark)) {
     const date = format.time(mark.until, zone, 'fullDate');
@@ -31,28 +28,22 @@ function Repair({ mark, zone }: { mark: DamageMark; zone: string }) {
     );
   }
   return (
-    <>
-      <Button
-        kind="outline"
-        small
-        label={t('repair.open')}
-        spokenLabel={`${t('repair.open')}: ${mark.note}`}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title={t('repair.title')}
-          text={t('repair.text')}
-          confirm={{
-            label: t('repair.confirm'),
-            busy,
-            onPress: () => run({ markId: mark.id }),
-          }}
-          refusal={refusal}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      opener={{
+        kind: 'outline',
+        small: true,
+        label: t('repair.open'),
+        spokenLabel: `${t('repair.open')}: ${mark.note}`,
+      }}
+      title={t('repair.title')}
+      text={t('repair.text')}
+      confirm={{
+        label: t('repair.confirm'),
+        busy,
+        onPress: () => run({ markId: mark.id }),
+      }}
+      refusal={refusal}
+    />
   );
 }
 

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deadlines } from '@domain/booking/deadlines';
 import type { Booking, Party } from '@domain/records/trips';
 import { Button } from '@/components/Button/Button';
 import { Callout } from '@/components/Callout/Callout';
-import { ConfirmSheet } from '@/components/Sheet/ConfirmSheet';
+import { ConfirmButton } from '@/components/Sheet/ConfirmButton';
 import { toast } from '@/helpers/toast';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -43,7 +42,6 @@ export function ReviewButtons({ booking, hasTypeLeft }: Props) {
   const { t } = useTranslation('claims');
   const navigation = useNavigation();
   const { can } = useSituation(booking);
-  const [isAsking, setAsking] = useState(false);
   const { run, busy, refusal } = useAction('trip.acceptCheckOut');
   const bookingId = booking.id;
 
@@ -59,7 +57,13 @@ export function ReviewButtons({ booking, hasTypeLeft }: Props) {
   return (
     <>
       {can('acceptCheckOut') && (
-        <Button label={t('review.accept')} onPress={() => setAsking(true)} />
+        <ConfirmButton
+          opener={{ label: t('review.accept') }}
+          title={t('review.acceptTitle')}
+          text={t('review.acceptText')}
+          confirm={{ label: t('review.acceptConfirm'), busy, onPress: accept }}
+          refusal={refusal}
+        />
       )}
       {hasTypeLeft && (
         <Button
@@ -67,15 +71,6 @@ export function ReviewButtons({ booking, hasTypeLeft }: Props) {
           small
           label={t(can('acceptCheckOut') ? 'file.title' : 'review.fileAnother')}
           onPress={() => navigation.navigate('FileClaim', { bookingId })}
-        />
-      )}
-      {isAsking && (
-        <ConfirmSheet
-          title={t('review.acceptTitle')}
-          text={t('review.acceptText')}
-          confirm={{ label: t('review.acceptConfirm'), busy, onPress: accept }}
-          refusal={refusal}
-          onClose={() => setAsking(false)}
         />
       )}
     </>

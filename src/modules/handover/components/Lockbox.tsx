@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@domain/records/trips';
 import { Button } from '@/components/Button/Button';
 import { RefusalCallout } from '@/components/Callout/Callout';
 import { Column } from '@/components/Layout/Layout';
 import { Loaded } from '@/components/Loaded/Loaded';
-import { ConfirmSheet } from '@/components/Sheet/ConfirmSheet';
+import { ConfirmButton } from '@/components/Sheet/ConfirmButton';
 import { Text } from '@/components/Text/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAnswer } from '@/hooks/useAnswer';
@@ -21,7 +20,6 @@ function Lockout({ booking }: Props) {
   const { can } = useSituation(booking);
   const reporting = useAction('trip.reportLockedOut');
   const gettingIn = useAction('trip.gotIn');
-  const [asking, setAsking] = useState(false);
   const trip = { bookingId: booking.id };
   if (can('gotIn')) {
     return (
@@ -38,27 +36,17 @@ function Lockout({ booking }: Props) {
   }
   return (
     can('reportLockedOut') && (
-      <>
-        <Button
-          kind="outline"
-          small
-          label={t('lockbox.stuck')}
-          onPress={() => setAsking(true)}
-        />
-        {asking && (
-          <ConfirmSheet
-            title={t('lockbox.stuckTitle')}
-            text={t('lockbox.stuckText')}
-            confirm={{
-              label: t('lockbox.alert'),
-              busy: reporting.busy,
-              onPress: () => reporting.run(trip),
-            }}
-            refusal={reporting.refusal}
-            onClose={() => setAsking(false)}
-          />
-        )}
-      </>
+      <ConfirmButton
+        opener={{ kind: 'outline', small: true, label: t('lockbox.stuck') }}
+        title={t('lockbox.stuckTitle')}
+        text={t('lockbox.stuckText')}
+        confirm={{
+          label: t('lockbox.alert'),
+          busy: reporting.busy,
+          onPress: () => reporting.run(trip),
+        }}
+        refusal={reporting.refusal}
+      />
     )
   );
 }
