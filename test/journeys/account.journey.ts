@@ -122,7 +122,7 @@ test('platform sign-in: Apple makes an account, and Google joins it after a code
   }
   await tap(page, 'Skip');
   await tap(page, 'Continue with Apple');
-  await tap(page, 'Cancel');
+  await tap(page, 'Not now');
   await continueWith('Apple');
   await expect(field(page, 'Name')).toHaveValue('Sam Rivera');
   await field(page, 'Phone number').fill('+33 6 12 34 56 78');

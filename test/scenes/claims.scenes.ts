@@ -48,7 +48,7 @@ scene(
     await tap(page, 'Close');
     await tap(page, 'Accept check-out');
     await show(page, 'claims-accept-check-out');
-    await tap(page, 'Cancel');
+    await tap(page, 'Not now');
 
     await tap(page, /Condition history/);
     await tap(page, 'Mark as repaired: Small dent in the tailgate');
@@ -66,7 +66,7 @@ scene(
     await show(page, 'claims-condition', { tall: 1100 });
     await tap(page, 'Mark damage');
     await expect(page.getByLabel('What is it?')).toHaveValue('');
-    await tap(page, 'Cancel');
+    await tap(page, 'Not now');
     await tap(page, 'Back');
 
     await tap(page, 'File a claim');
@@ -111,7 +111,12 @@ scene(
       await world.checkIn(await world.book(renter, earlier.car)),
     );
     const claim = await addClaim(world, booking, { amount: 12_345_678 });
-    const page = await open(renter, paths.claim(claim.id));
+    const page = await open(renter, 'trips');
+    await tap(page, /^Past/, 'tab');
+    await shown(page, 'Damage claim · $123,456.78').waitFor();
+    await shown(page, /^Accept or contest by/).waitFor();
+    await show(page, 'claims-on-trips');
+    await tap(page, 'See the claim');
     await page
       .getByRole('img', { name: 'Known damage: Left side' })
       .locator('img')

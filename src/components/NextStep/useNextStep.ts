@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { nextStep } from '@domain/booking/nextStep';
 import type { Booking } from '@domain/records/trips';
 import { useFormat } from '@/hooks/useFormat';
+import { useRecord } from '@/hooks/useRecords';
 import { useSituation } from '@/hooks/useSituation';
+import { useClaimNotice } from '../Claim/useClaimNotice';
 import { looks } from './looks';
 
 /** What happens next for this user, in words, with the button that does it. */
@@ -19,6 +21,23 @@ export function useNextStep(booking: Booking) {
     obstacle,
     freeExit,
   } = nextStep(situation, party ?? 'renter');
+  const noticeOf = useClaimNotice();
+  const { data: claim } = useRecord(
+    'claims',
+    kind === 'claimOpen' ? booking.openClaimIds.at(-1) : null,
+    { keep: true },
+  );
+  if (claim && party) {
+    return {
+      kind,
+      notice: noticeOf(claim, booking, party),
+      action: {
+        label: t('go.Claim'),
+        onPress: () => navigation.navigate('Claim', { claimId: claim.id }),
+      },
+    };
+  }
+
   const { icon, tone, screen } = looks[kind];
   const figures = (at: number, sum: number) => ({
     time: format.time(at, booking.timezone),

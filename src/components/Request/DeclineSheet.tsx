@@ -32,7 +32,6 @@ export function DeclineSheet({ bookingId, onClose }: Props) {
         busy: declining.busy,
         onPress: decline,
       }}
-      dismissLabel={t('request.keep')}
       refusal={declining.refusal}
       onClose={onClose}
     >

@@ -38,7 +38,7 @@ export function ConfirmSheet({
           <Button
             kind="quiet"
             small
-            label={dismissLabel ?? t('cancel')}
+            label={dismissLabel ?? t('notNow')}
             onPress={onClose}
           />
         </>

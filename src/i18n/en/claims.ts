@@ -34,6 +34,7 @@ export const claims = {
     rejected: 'Rejected',
     uncollected: 'Unpaid',
   },
+  stageUntil: '{{stage}} · due {{time}}',
   summary: {
     host: 'From the host',
     renter: 'From the renter',
@@ -131,7 +132,6 @@ export const claims = {
     settleTitle: 'Choose a card',
     settleText: 'We charge {{amount}} now, with no fee on top.',
     payNow: 'Pay {{amount}} now',
-    notNow: 'Not now',
     leaveCharging: 'Tell me when it is done',
     contest: 'Contest',
     contestTitle: 'Contest this claim',

@@ -5,7 +5,7 @@ export const common = {
   refusals,
   problems,
   back: 'Back',
-  cancel: 'Cancel',
+  notNow: 'Not now',
   close: 'Close',
   done: 'Done',
   save: 'Save',

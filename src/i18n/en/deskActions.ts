@@ -4,7 +4,6 @@ export const deskActionWords = {
     answer: 'Your answer',
     hint: 'Kept in the log for good, so leave out names and contact details.',
     amount: 'Amount ({{currency}})',
-    notNow: 'Not now',
   },
   actions: {
     verifyLicence: {

@@ -40,6 +40,7 @@ export const trips = {
     Evidence: 'Review the check-out',
     Thread: 'Write to the renter',
     Licence: 'Update licence',
+    Claim: 'See the claim',
   },
   list: {
     title: {
@@ -90,7 +91,6 @@ export const trips = {
     title: 'Trip',
     times: 'Times',
     replacements: 'Free cars nearby',
-    claimUntil: '{{stage}} · due {{time}}',
     claims: 'Claims',
     person: {
       renter: 'Your renter',
@@ -248,6 +248,5 @@ export const trips = {
       'The renter pays nothing, and these times are free to book again.',
     note: 'Note to the renter (optional)',
     declineConfirm: 'Decline request',
-    keep: 'Not now',
   },
 };

@@ -36,6 +36,7 @@ export const claims = {
     rejected: 'Rejetée',
     uncollected: 'Impayé',
   },
+  stageUntil: '{{stage}} · échéance {{time}}',
   summary: {
     host: 'De l’hôte',
     renter: 'Du locataire',
@@ -138,7 +139,6 @@ export const claims = {
     settleTitle: 'Choisissez une carte',
     settleText: 'Nous débitons {{amount}} maintenant, sans frais en plus.',
     payNow: 'Payer {{amount}} maintenant',
-    notNow: 'Plus tard',
     leaveCharging: 'Me prévenir quand c’est fait',
     contest: 'Contester',
     contestTitle: 'Contester cette réclamation',

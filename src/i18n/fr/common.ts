@@ -5,7 +5,7 @@ export const common = {
   refusals,
   problems,
   back: 'Retour',
-  cancel: 'Annuler',
+  notNow: 'Pas maintenant',
   close: 'Fermer',
   done: 'Terminé',
   save: 'Enregistrer',

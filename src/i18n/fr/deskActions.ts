@@ -4,7 +4,6 @@ export const deskActionWords = {
     answer: 'Votre réponse',
     hint: 'Conservé définitivement : n’indiquez ni noms ni coordonnées.',
     amount: 'Montant ({{currency}})',
-    notNow: 'Pas maintenant',
   },
   actions: {
     verifyLicence: {

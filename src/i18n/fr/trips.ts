@@ -40,6 +40,7 @@ export const trips = {
     Evidence: 'Vérifier le retour',
     Thread: 'Contacter le locataire',
     Licence: 'Mettre à jour le permis',
+    Claim: 'Voir la réclamation',
   },
   list: {
     title: {
@@ -91,7 +92,6 @@ export const trips = {
     title: 'Trajet',
     times: 'Horaires',
     replacements: 'Voitures libres à proximité',
-    claimUntil: '{{stage}} · échéance {{time}}',
     claims: 'Réclamations',
     person: {
       renter: 'Votre locataire',
@@ -250,6 +250,5 @@ export const trips = {
       'Le locataire ne paie rien, et ce créneau redevient disponible.',
     note: 'Mot pour le locataire (facultatif)',
     declineConfirm: 'Refuser la demande',
-    keep: 'Pas maintenant',
   },
 };

@@ -39,7 +39,6 @@ export function ContestSheet({ claim, onClose }: Props) {
         busy,
         onPress: send,
       }}
-      dismissLabel={t('answer.notNow')}
       refusal={refusal}
       onClose={onClose}
     >

@@ -41,7 +41,7 @@ export function PaySheet({ claim, onClose }: Props) {
         disabled: !cardId,
         onPress: () => cardId && paying.run({ claimId, amount, cardId }),
       }}
-      dismissLabel={t(busy ? 'answer.leaveCharging' : 'answer.notNow')}
+      dismissLabel={busy ? t('answer.leaveCharging') : undefined}
       refusal={
         paying.refusal ?? (wasDeclined ? { code: 'cardDeclined' } : null)
       }

@@ -1,7 +1,10 @@
+import { pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { partyOf } from '@domain/booking/moves';
 import type { Claim } from '@domain/records/claims';
+import { Callout } from '@/components/Callout/Callout';
 import { ClaimSummary } from '@/components/Claim/ClaimSummary';
+import { useClaimNotice } from '@/components/Claim/useClaimNotice';
 import { EvidencePairs } from '@/components/Evidence/EvidencePairs';
 import { KnownDamage } from '@/components/Evidence/KnownDamage';
 import { Column } from '@/components/Layout/Layout';
@@ -14,12 +17,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { ClaimHelp } from '../components/ClaimHelp';
 import { ClaimPage } from '../components/ClaimPage';
 import { DropClaim } from '../components/DropClaim';
-import { NextStep } from '../components/NextStep';
 import { TripHeading } from '../components/TripHeading';
 
 function ClaimWithTrip({ claim }: { claim: Claim }) {
   const { t } = useTranslation('claims');
   const party = partyOf(claim, useMe().id);
+  const noticeOf = useClaimNotice();
   const trip = useTrip(claim.bookingId);
   return (
     <LoadedPage title={t(`titles.${claim.type}`)} source={trip}>
@@ -28,7 +31,9 @@ function ClaimWithTrip({ claim }: { claim: Claim }) {
           <Column gap={10}>
             <TripHeading booking={booking} />
             {party && (
-              <NextStep claim={claim} booking={booking} party={party} />
+              <Callout
+                {...pick(noticeOf(claim, booking, party), ['tone', 'text'])}
+              />
             )}
           </Column>
           <ClaimSummary claim={claim} booking={booking} />

@@ -5,6 +5,7 @@ import { typesLeftToFile } from '@domain/claims/claim';
 import { claimsOfTrip } from '@domain/queries/core';
 import type { Booking } from '@domain/records/trips';
 import { RuledCard } from '@/components/Card/Card';
+import { ClaimLinks } from '@/components/Claim/ClaimLinks';
 import { EvidencePairs } from '@/components/Evidence/EvidencePairs';
 import { KnownDamage } from '@/components/Evidence/KnownDamage';
 import { Column } from '@/components/Layout/Layout';
@@ -16,7 +17,6 @@ import { useList } from '@/hooks/useRecords';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 import { ReviewButtons, ReviewWindow } from '../components/CheckOutReview';
-import { ClaimLinks } from '../components/ClaimLinks';
 import { TripHeading } from '../components/TripHeading';
 
 function EvidencePage({ booking }: { booking: Booking }) {
@@ -47,7 +47,7 @@ function EvidencePage({ booking }: { booking: Booking }) {
         {party && status === 'completed' && (
           <ReviewWindow booking={booking} party={party} />
         )}
-        <ClaimLinks claims={claims} />
+        <ClaimLinks claims={claims} zone={booking.timezone} />
       </Column>
       <EvidencePairs booking={booking} />
       <KnownDamage booking={booking} />

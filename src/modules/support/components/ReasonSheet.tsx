@@ -69,7 +69,6 @@ export function ReasonSheet<Name extends DeskActionName>(props: Props<Name>) {
         busy,
         onPress: send,
       }}
-      dismissLabel={t('reason.notNow')}
       refusal={refusal}
       onClose={onClose}
     >

@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { paymentOfClaim } from '@domain/claims/claim';
 import type { Claim } from '@domain/records/claims';
 import type { Booking, Party } from '@domain/records/trips';
-import { Callout } from '@/components/Callout/Callout';
-import { stageTones } from '@/components/Claim/ClaimBadge';
 import { useFormat } from '@/hooks/useFormat';
-
-type Props = { claim: Claim; booking: Booking; party: Party };
+import { claimIcons, stageTones } from './ClaimBadge';
 
 function standingOf(claim: Claim, booking: Booking) {
   if (claim.stage === 'accruing' && booking.completedAt) {
@@ -19,18 +16,20 @@ function standingOf(claim: Claim, booking: Booking) {
   return claim.stage;
 }
 
-/** What happens next to a claim, by when and at what cost, for one side. */
-export function NextStep({ claim, booking, party }: Props) {
+/** Words what happens next to a claim, by when and at what cost, for one side. */
+export function useClaimNotice() {
   const { t } = useTranslation('claims');
   const format = useFormat();
-  const replace = {
-    amount: format.money(claim.amount, claim.currency),
-    time: claim.dueAt && format.time(claim.dueAt, booking.timezone),
+  return (claim: Claim, booking: Booking, party: Party) => {
+    const replace = {
+      amount: format.money(claim.amount, claim.currency),
+      time: claim.dueAt && format.time(claim.dueAt, booking.timezone),
+    };
+    return {
+      icon: claimIcons[claim.type],
+      tone: stageTones[claim.stage],
+      title: `${t(`titles.${claim.type}`)} · ${replace.amount}`,
+      text: t(`next.${party}.${standingOf(claim, booking)}`, { replace }),
+    };
   };
-  return (
-    <Callout
-      tone={stageTones[claim.stage]}
-      text={t(`next.${party}.${standingOf(claim, booking)}`, { replace })}
-    />
-  );
 }
