@@ -287,12 +287,16 @@ service cloud.firestore {
 
     // Support
 
+    // Agents rent and host too, and must not learn who complained of them.
+    function isImpartialSupport() {
+      return isSupport() && resource.data.hiddenFrom != request.auth.uid;
+    }
     match /cases/{id} {
       allow get: if isAbsent();
-      allow read: if isUser(resource.data.userId) || isSupport();
+      allow read: if isUser(resource.data.userId) || isImpartialSupport();
     }
     match /deskLog/{id} {
-      allow read: if isSupport();
+      allow read: if isImpartialSupport();
     }
     match /offsetMonths/{id} {
       allow read: if isSupport();

@@ -34,7 +34,7 @@ export const allQueries = () =>
 
 /** The composite index that a query needs, or null if single fields serve. */
 export function indexFor({ from, where, orderBy }: Query<Collection>) {
-  const isRange = (operator: string) => /[<>]/.test(operator);
+  const isRange = (operator: string) => /[<>!]/.test(operator);
   const matched = sortBy(
     where.filter(([, operator]) => !isRange(operator)),
     [0],

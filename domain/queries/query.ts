@@ -1,6 +1,6 @@
 import type { Collection, Records } from '../records';
 
-type Operator = '==' | 'in' | 'array-contains' | '<' | '<=' | '>' | '>=';
+type Operator = '==' | '!=' | 'in' | 'array-contains' | '<' | '<=' | '>' | '>=';
 
 type TopField<C extends Collection> = keyof Records[C] & string;
 export type Field<C extends Collection> =

@@ -26,15 +26,24 @@ const claimsAt = (stage: ClaimStage) => (limit: number) =>
 export const claimsToDecide = claimsAt('withSupport');
 export const declinedClaims = claimsAt('cardDeclined');
 
-const openCases = (kinds: readonly SupportCase['kind'][]) => (limit: number) =>
-  query('cases', {
-    where: [
-      ['status', '==', 'open'],
-      ['kind', 'in', kinds],
-    ],
-    orderBy: [['createdAt', 'asc']],
-    limit,
-  });
+/** The rules refuse a query of the desk that could find what its agent may not read. */
+const shownTo = (agentId: string): ['hiddenFrom', '!=', string] => [
+  'hiddenFrom',
+  '!=',
+  agentId,
+];
+
+const openCases =
+  (kinds: readonly SupportCase['kind'][]) => (limit: number, agentId: string) =>
+    query('cases', {
+      where: [
+        ['status', '==', 'open'],
+        ['kind', 'in', kinds],
+        shownTo(agentId),
+      ],
+      orderBy: [['createdAt', 'asc']],
+      limit,
+    });
 
 export const openTripCases = openCases(tripCaseKinds);
 export const openQuestions = openCases(['question']);
@@ -57,6 +66,18 @@ const casesBy =
 
 export const casesOfUser = casesBy('userId');
 export const casesOfTrip = casesBy('bookingId');
+
+const deskCasesBy =
+  (field: 'userId' | 'bookingId') =>
+  (id: string, limit: number, agentId: string) =>
+    query('cases', {
+      where: [[field, '==', id], shownTo(agentId)],
+      orderBy: [['createdAt', 'desc']],
+      limit,
+    });
+
+export const deskCasesOfUser = deskCasesBy('userId');
+export const deskCasesOfTrip = deskCasesBy('bookingId');
 
 export const openReportOn = (subjectId: string, userId: string) =>
   query('cases', {
@@ -95,12 +116,16 @@ export const allClaimsOfTrip = (bookingId: string) =>
 export const allReviewsOfTrip = (bookingId: string) =>
   query('reviews', { where: [['bookingId', '==', bookingId]], limit: 2 });
 
-export const latestLog = (limit: number) =>
-  query('deskLog', { orderBy: [['at', 'desc']], limit });
-
-export const logAbout = (userId: string, limit: number) =>
+export const latestLog = (limit: number, agentId: string) =>
   query('deskLog', {
-    where: [['partyIds', 'array-contains', userId]],
+    where: [shownTo(agentId)],
+    orderBy: [['at', 'desc']],
+    limit,
+  });
+
+export const logAbout = (userId: string, limit: number, agentId: string) =>
+  query('deskLog', {
+    where: [['partyIds', 'array-contains', userId], shownTo(agentId)],
     orderBy: [['at', 'desc']],
     limit,
   });

@@ -27,6 +27,8 @@ export type SupportCase = {
   kind: TripCaseKind | 'question' | 'report';
   /** Who raised it, or on whose behalf the server did. They may read it. */
   userId: string;
+  /** Whom it reports, or its trip's other party; else empty. Even as support, they cannot read it. */
+  hiddenFrom: string;
   bookingId: string | null;
   /** What a report is about, whose that is, and what is wrong with it. */
   report: (Reported & { ownerId: string; reason: ReportReason }) | null;
@@ -52,6 +54,8 @@ export type LogEntry = {
   subject: LogSubject;
   /** Everyone whom it concerns. */
   partyIds: string[];
+  /** As on the case that it is about, if any; else empty. */
+  hiddenFrom: string;
   money: { amount: number; currency: string } | null;
   reason: string;
 };

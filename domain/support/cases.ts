@@ -9,7 +9,10 @@ export const isTripCase = (kind: SupportCase['kind']): kind is TripCaseKind =>
   tripCaseKinds.some(each => each === kind);
 
 export const newCase = (
-  fields: Pick<SupportCase, 'id' | 'kind' | 'userId' | 'createdAt'> &
+  fields: Pick<
+    SupportCase,
+    'id' | 'kind' | 'userId' | 'hiddenFrom' | 'createdAt'
+  > &
     Partial<SupportCase>,
 ): SupportCase => ({
   bookingId: null,

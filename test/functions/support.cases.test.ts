@@ -1,5 +1,17 @@
 import { range } from 'es-toolkit';
+import { doc, getDoc } from 'firebase/firestore';
 import { rates } from '@domain/limits';
+import {
+  casesOfUser,
+  deskCasesOfTrip,
+  deskCasesOfUser,
+  latestLog,
+  logAbout,
+  openQuestions,
+  openReports,
+} from '@domain/queries/support';
+import { fetchList } from '@/services/records.service';
+import { connectClients, isAllowed } from '../support/client';
 import { addAgent, reviewedTrip } from '../support/desk';
 import { noticesOf, outcomeOf, testWorld } from '../support/world';
 
@@ -90,6 +102,55 @@ test('nobody reports what they cannot see, or closes a report about themselves',
   expect(
     await outcomeOf(agent.call('desk.closeCase', { caseId, reason: 'No.' })),
   ).toBe('ownCase');
+});
+
+test('an agent learns nothing of a report or a question about themselves', async () => {
+  const clients = await connectClients(world);
+  const [host, colleague] = [await addAgent(world), await addAgent(world)];
+  const { renter, booking } = await world.trip('confirmed', { host });
+  await report(renter, 'user', host);
+  await ask(renter, { bookingId: booking.id });
+  const countsFor = (agent, queriesOf) =>
+    Promise.all(
+      queriesOf(agent.id).map(
+        async query =>
+          (await fetchList({ db: clients.as(agent.id) }, query)).length,
+      ),
+    );
+  const cases = id => [
+    openReports(9, id),
+    openQuestions(9, id),
+    deskCasesOfTrip(booking.id, 9, id),
+    deskCasesOfUser(renter.id, 9, id),
+  ];
+  expect(await countsFor(colleague, cases)).toEqual([1, 1, 1, 2]);
+  expect(await countsFor(host, cases)).toEqual([0, 0, 0, 0]);
+  expect(await host.call('desk.counts', {})).toMatchObject({
+    reports: 0,
+    questions: 0,
+  });
+
+  for (const { id: caseId } of await world.all('cases')) {
+    await colleague.call('desk.closeCase', { caseId, reason: 'Thank you.' });
+  }
+  const log = id => [latestLog(9, id), logAbout(host.id, 9, id)];
+  expect(await countsFor(colleague, log)).toEqual([2, 2]);
+  expect(await countsFor(host, log)).toEqual([0, 0]);
+
+  const db = clients.as(host.id);
+  for (const query of [
+    ...cases(colleague.id),
+    ...log(colleague.id),
+    casesOfUser(renter.id, 9),
+  ]) {
+    expect(await isAllowed(fetchList({ db }, query))).toBe(false);
+  }
+  for (const from of ['cases', 'deskLog']) {
+    for (const { id } of await world.all(from)) {
+      expect(await isAllowed(getDoc(doc(db, from, id)))).toBe(false);
+    }
+  }
+  await clients.close();
 });
 
 test('questions and reports share a rate limit', async () => {

@@ -8,7 +8,11 @@ import {
   setDoc,
   where,
 } from 'firebase/firestore';
-import { failingJobs, pendingLicences } from '@domain/queries/support';
+import {
+  failingJobs,
+  latestLog,
+  pendingLicences,
+} from '@domain/queries/support';
 import { DAY } from '@domain/time';
 import { monthOf } from '@domain/zones';
 import { claimMoney, settledAt } from '../support/claims';
@@ -207,7 +211,7 @@ test('only support reads the log, the offsets and failing jobs, and nobody write
     isAllowed(getDocs(query(collection(clients.as(id), from), ...only)));
   const failing = where(...failingJobs(1).where[0]);
   for (const [from, ...only] of [
-    ['deskLog'],
+    ['deskLog', where(...latestLog(1, agent.id).where[0])],
     ['offsetMonths'],
     ['jobs', failing],
   ]) {

@@ -37,11 +37,13 @@ const ofTrip = record => ({
   record,
   filter: id => ['bookingId', '==', record(id).bookingId],
 });
+const atDesk = agentId => ['hiddenFrom', '!=', agentId];
 const serverOnly = by('userId');
 
 /**
  * Who may do what with each collection; whatever is not listed is denied.
  * `record` is the owner's document, and `filter` finds it as the app would.
+ * Support's queries add `atDesk`.
  */
 export const collections = {
   // A deleted user reads only that their document has gone, and is signed out.
@@ -106,8 +108,18 @@ export const collections = {
     update: owner,
     change: { read: true },
   },
-  cases: { ...by('userId'), ...read(owner, support) },
-  deskLog: { ...shared, ...read(support) },
+  cases: {
+    ...by('userId'),
+    ...read(owner, support),
+    record: id => ({ id, userId: id, hiddenFrom: 'other' }),
+    atDesk,
+  },
+  deskLog: {
+    ...shared,
+    ...read(support),
+    record: id => ({ ...shared.record(id), hiddenFrom: '' }),
+    atDesk,
+  },
   offsetMonths: { ...by('id'), ...read(support) },
   jobs: {
     record: id => ({ id, attempts: 3 }),

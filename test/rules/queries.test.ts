@@ -78,7 +78,7 @@ const appQueries = [
   ...rows(
     'support',
     [
-      [9],
+      [9, 'support'],
       'claimsToDecide',
       'declinedClaims',
       'failedPayouts',
@@ -91,16 +91,16 @@ const appQueries = [
       'pendingLicences',
     ],
     [
-      [trip, 9],
+      [trip, 9, 'support'],
       'allClaimsOfTrip',
       'allReviewsOfTrip',
-      'casesOfTrip',
+      'deskCasesOfTrip',
       'eventsOfTrip',
       'latestMessages',
     ],
     [
-      [me, 9],
-      'casesOfUser',
+      [me, 9, 'support'],
+      'deskCasesOfUser',
       'logAbout',
       'payoutsOfHost',
       'tripsHostedBy',

@@ -43,7 +43,7 @@ test('every collection, and every match of the rules, has a row', () => {
 });
 
 describe.each(Object.entries(collections))('%s', (name, row) => {
-  const { record, filter, change = { note: 'Changed' } } = row;
+  const { record, filter, atDesk, change = { note: 'Changed' } } = row;
   const ownerFor = kind => (owners.includes(kind) ? kind : 'owner');
   const recordFor = kind => record(ownerFor(kind));
   const at = kind => doc(as(kind), name, recordFor(kind).id);
@@ -51,7 +51,13 @@ describe.each(Object.entries(collections))('%s', (name, row) => {
   const operations = {
     get: kind => getDoc(at(kind)),
     query: kind =>
-      getDocs(query(all(kind), where(...filter(ownerFor(kind), kind)))),
+      getDocs(
+        query(
+          all(kind),
+          where(...filter(ownerFor(kind), kind)),
+          ...(atDesk && /support/i.test(kind) ? [where(...atDesk(kind))] : []),
+        ),
+      ),
     create: kind => setDoc(at(kind), recordFor(kind)),
     update: kind => updateDoc(at(kind), change),
     delete: kind => deleteDoc(at(kind)),

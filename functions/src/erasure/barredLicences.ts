@@ -58,6 +58,7 @@ export async function honourBar(work: Work, hash: string, userId: string) {
     action: 'barLicence',
     subject: { kind: 'user', id: userId },
     partyIds: [bar.leaverId, userId],
+    hiddenFrom: '',
     money: null,
     reason: '',
   });

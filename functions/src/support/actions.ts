@@ -15,12 +15,13 @@ import { refund, rejectClaim, stopAction, upholdClaim } from './rulings';
 
 const countQueues = async ({
   db,
+  user,
 }: UserCall): Promise<OutputOf<'desk.counts'>> =>
   Object.fromEntries(
     await Promise.all(
       Object.entries(queues).map(async ([name, waiting]) => [
         name,
-        await db.count(waiting(MOST_COUNTED)),
+        await db.count(waiting(MOST_COUNTED, user.id)),
       ]),
     ),
   );

@@ -19,7 +19,10 @@ import { withoutDetails } from './personalDetails';
 async function openCase(
   work: Work,
   { key: caseId, user }: UserCall,
-  fields: Pick<SupportCase, 'kind' | 'bookingId' | 'report' | 'text'>,
+  fields: Pick<
+    SupportCase,
+    'kind' | 'bookingId' | 'report' | 'text' | 'hiddenFrom'
+  >,
 ) {
   await spendRate(work, 'report', user.id);
   // Only their own: masking another's would confirm a guess at them.
@@ -37,17 +40,24 @@ async function openCase(
   return { caseId };
 }
 
-async function needOwnTrip(work: Work, bookingId: string, userId: string) {
+/** The other party of a trip, which must be this user's. */
+async function counterpartIn(work: Work, bookingId: string, userId: string) {
   const trip = await work.need('bookings', bookingId);
   refuseIf(!partyOf(trip, userId) && 'notAllowed');
+  return trip.renterId === userId ? trip.hostId : trip.renterId;
 }
 
 export const ask = (call: UserCall, input: InputOf<'support.ask'>) =>
   call.once(async work => {
-    if (input.bookingId) {
-      await needOwnTrip(work, input.bookingId, call.user.id);
-    }
-    return openCase(work, call, { ...input, kind: 'question', report: null });
+    const hiddenFrom = input.bookingId
+      ? await counterpartIn(work, input.bookingId, call.user.id)
+      : '';
+    return openCase(work, call, {
+      ...input,
+      hiddenFrom,
+      kind: 'question',
+      report: null,
+    });
   });
 
 /** Whose a thing is, and its trip. Refuses what this user cannot see. */
@@ -70,7 +80,7 @@ async function originOf(work: Work, { kind, id }: Reported, userId: string) {
     }
     case 'message': {
       const { senderId, bookingId } = await work.need('messages', id);
-      await needOwnTrip(work, bookingId, userId);
+      await counterpartIn(work, bookingId, userId);
       return { ownerId: senderId, bookingId };
     }
   }
@@ -87,7 +97,13 @@ export const fileReport = (
     const earlier = await work.list(openReportOn(reported.id, userId));
     refuseIf(earlier.length > 0 && 'alreadyReported');
     const report = { ...reported, ownerId };
-    return openCase(work, call, { kind: 'report', bookingId, report, text });
+    return openCase(work, call, {
+      kind: 'report',
+      bookingId,
+      report,
+      text,
+      hiddenFrom: ownerId,
+    });
   });
 
 export const answerCase = deskAction('closeCase', {

@@ -13,6 +13,7 @@ export type Matter<About> = {
   subject: LogSubject;
   partyIds: string[];
   currency?: string;
+  hiddenFrom?: string;
 };
 
 type Given<Name extends DeskActionName> = DeskInputs[Name] & {
@@ -38,10 +39,13 @@ export const deskAction = <Name extends DeskActionName, About>(
   async run(call: UserCall, input: Given<Name>) {
     const { reason, amount } = input;
     await call.once(async work => {
-      const { about, subject, partyIds, currency } = await row.find(
-        work,
-        input,
-      );
+      const {
+        about,
+        subject,
+        partyIds,
+        currency,
+        hiddenFrom = '',
+      } = await row.find(work, input);
       refuseIf(partyIds.includes(call.user.id) && 'ownCase');
       const masked = await withoutDetails(work, reason, [
         ...partyIds,
@@ -56,6 +60,7 @@ export const deskAction = <Name extends DeskActionName, About>(
         action,
         subject,
         partyIds: uniq(partyIds),
+        hiddenFrom,
         money: amount && currency ? { amount, currency } : null,
         reason,
       });

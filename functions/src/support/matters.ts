@@ -18,15 +18,14 @@ const finder =
     work: Work,
     input: Record<Key, string>,
   ): Promise<Matter<Records[C]>> => {
-    const about: Records[C] & { currency?: string } = await work.need(
-      from,
-      input[key],
-    );
+    const about: Records[C] & { currency?: string; hiddenFrom?: string } =
+      await work.need(from, input[key]);
     return {
       about,
       subject: { kind, id: input[key] },
       partyIds: await partiesOf(about, work),
       currency: about.currency,
+      hiddenFrom: about.hiddenFrom,
     };
   };
 

@@ -47,6 +47,7 @@ async function main() {
       action: isSupport ? 'grantSupport' : 'revokeSupport',
       subject: { kind: 'user', id: user.id },
       partyIds: [user.id],
+      hiddenFrom: '',
       money: null,
       reason: '',
     });

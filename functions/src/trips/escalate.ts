@@ -20,6 +20,7 @@ export async function escalate(
       id,
       kind,
       userId: booking.renterId,
+      hiddenFrom: booking.hostId,
       bookingId,
       createdAt: work.now,
     }),

@@ -9,12 +9,13 @@ import { PlainPage } from '@/components/Page/PlainPage';
 import { RuledList } from '@/components/RuledList/RuledList';
 import { Text } from '@/components/Text/Text';
 import { useLeave } from '@/hooks/useLeave';
+import { useMe } from '@/hooks/useMe';
 import { usePagedList } from '@/hooks/useRecords';
 
 type Props<C extends Collection> = {
   /** Where its `title`, `about` and `none` are worded. */
   words: `queues.${QueueName}` | 'log' | 'offsets';
-  queryOf(limit: number): Query<C>;
+  queryOf(limit: number, agentId: string): Query<C>;
   row: ComponentType<{ item: Records[C] }>;
 };
 
@@ -24,11 +25,12 @@ export function ListPage<C extends Collection>({
   row: Item,
 }: Props<C>) {
   const { t } = useTranslation('support');
+  const me = useMe();
   const leave = useLeave();
   return (
     <PlainPage bare title={t(`${words}.title`)}>
       <RuledList
-        list={usePagedList(queryOf)}
+        list={usePagedList(limit => queryOf(limit, me.id))}
         header={
           <Text colour="muted" style={styles.about}>
             {t(`${words}.about`)}

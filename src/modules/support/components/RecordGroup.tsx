@@ -5,12 +5,13 @@ import { RuledCard } from '@/components/Card/Card';
 import { Loaded } from '@/components/Loaded/Loaded';
 import { ShowMore } from '@/components/Loaded/ShowMore';
 import { Section } from '@/components/Section/Section';
+import { useMe } from '@/hooks/useMe';
 import { usePagedList } from '@/hooks/useRecords';
 
 type Props<C extends Collection> = {
   title: string;
   of: string;
-  queryOf(id: string, limit: number): Query<C>;
+  queryOf(id: string, limit: number, agentId: string): Query<C>;
   row: ComponentType<{ item: Records[C] }>;
 };
 
@@ -21,9 +22,13 @@ export function RecordGroup<C extends Collection>({
   queryOf,
   row: Item,
 }: Props<C>) {
-  const list = usePagedList(limit => ({ ...queryOf(of, limit), limit }), {
-    first: 5,
-  });
+  const me = useMe();
+  const list = usePagedList(
+    limit => ({ ...queryOf(of, limit, me.id), limit }),
+    {
+      first: 5,
+    },
+  );
   return (
     list.data?.length !== 0 && (
       <Section quiet title={title}>

@@ -3,7 +3,7 @@ import { carName } from '@domain/format';
 import {
   allClaimsOfTrip,
   allReviewsOfTrip,
-  casesOfTrip,
+  deskCasesOfTrip,
 } from '@domain/queries/support';
 import { TripStatusBadge } from '@/components/Badge/TripStatusBadge';
 import { Card } from '@/components/Card/Card';
@@ -49,7 +49,7 @@ export function DeskTripScreen({ route }: ScreenProps<'DeskTrip'>) {
             <RecordGroup
               title={t('trip.cases')}
               of={bookingId}
-              queryOf={casesOfTrip}
+              queryOf={deskCasesOfTrip}
               row={CaseRow}
             />
             <RecordGroup

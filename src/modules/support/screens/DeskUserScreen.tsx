@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { carsOfHost } from '@domain/queries/core';
 import {
-  casesOfUser,
+  deskCasesOfUser,
   logAbout,
   tripsHostedBy,
   tripsRentedBy,
@@ -48,7 +48,7 @@ export function DeskUserScreen({ route }: ScreenProps<'DeskUser'>) {
             <RecordGroup
               title={t('trip.cases')}
               of={userId}
-              queryOf={casesOfUser}
+              queryOf={deskCasesOfUser}
               row={CaseRow}
             />
             <RecordGroup
