@@ -54,6 +54,19 @@ test('the library gives no more than was asked, and no photo without a file', as
   ]);
 });
 
+test('the library on iOS answers only once its picker has closed', async () => {
+  Platform.OS = 'ios';
+  jest.useFakeTimers();
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+  const answered = jest.fn();
+  photos.pick('library', 1).then(answered);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(answered).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(500);
+  expect(answered).toHaveBeenCalledWith([]);
+  jest.useRealTimers();
+});
+
 test.each([
   [{ didCancel: true }, []],
   [{ errorCode: 'permission' }, { problem: 'denied' }],

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
+import { delay } from 'es-toolkit';
 import type { Device } from '../device';
 
 // A quality below 1 also makes iOS turn HEIC into JPEG.
@@ -24,6 +25,18 @@ const cameraDenied = async () =>
   Platform.OS === 'ios' &&
   (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked';
 
+const PICKER_CLOSING_MS = 700;
+
+async function openLibrary(selectionLimit: number) {
+  const answer = await launchImageLibrary({ ...uploadSized, selectionLimit });
+  // iOS answers as its picker starts to close, and until it has closed ignores
+  // the closing of the sheet under it, which would then block the app for good.
+  if (Platform.OS === 'ios') {
+    await delay(PICKER_CLOSING_MS);
+  }
+  return answer;
+}
+
 export const photos: Device['photos'] = {
   async pick(source, most, purpose) {
     if (source === 'camera' && (await cameraDenied())) {
@@ -32,7 +45,7 @@ export const photos: Device['photos'] = {
     const cameraType = purpose === 'avatar' ? 'front' : 'back';
     const { errorCode, assets = [] } = await (source === 'camera'
       ? launchCamera({ ...uploadSized, cameraType })
-      : launchImageLibrary({ ...uploadSized, selectionLimit: most }));
+      : openLibrary(most));
     if (errorCode) {
       return { problem: errorCode === 'permission' ? 'denied' : 'unavailable' };
     }
