@@ -1,12 +1,13 @@
 import { Platform, Text } from 'react-native';
-import MapView, { Circle, moveMap } from 'react-native-maps';
+import MapView, { Circle, moveMap, redrawPin } from 'react-native-maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createDevice } from '@/device/native/createDevice';
 import { SchemeContext } from '@/theme/theme';
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
+  const { createElement, useImperativeHandle } = require('react');
   const animateToRegion = jest.fn();
+  const redraw = jest.fn();
   return {
     __esModule: true,
     default: function Map({ ref, children }) {
@@ -14,7 +15,11 @@ jest.mock('react-native-maps', () => {
       return children;
     },
     Circle: () => null,
-    Marker: 'Marker',
+    Marker: function Marker({ ref, ...marker }) {
+      useImperativeHandle(ref, () => ({ redraw }));
+      return createElement('Marker', marker);
+    },
+    redrawPin: redraw,
     moveMap: animateToRegion,
   };
 });
@@ -128,4 +133,16 @@ test('pressing a pin is not also a press on the map', () => {
   expect(props.onPressPoint).not.toHaveBeenCalled();
   native().onPress({ nativeEvent: { coordinate: region } });
   expect(props.onPressPoint).toHaveBeenCalledWith({ lat: 48, lng: 2 });
+});
+
+test('a pin is drawn again when its look changes, and only then', () => {
+  const Map = mapOn('android');
+  const showing = price => (
+    <Map {...props} pins={[{ ...pin, view: <Text>{price}</Text> }]} />
+  );
+  render(showing('€40'));
+  screen.rerender(showing('€40'));
+  expect(redrawPin).not.toHaveBeenCalled();
+  screen.rerender(showing('€50'));
+  expect(redrawPin).toHaveBeenCalledTimes(1);
 });

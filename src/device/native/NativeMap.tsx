@@ -5,13 +5,14 @@ import MapView, {
   Marker,
   type Details,
   type LatLng,
+  type MapMarker,
   type Region,
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { isEqual } from 'es-toolkit';
 import type { Point } from '@domain/geo';
 import { usePalette, useScheme } from '@/theme/theme';
-import type { MapArea, MapProps } from '../device';
+import type { MapArea, MapPin, MapProps } from '../device';
 
 const middle = { x: 0.5, y: 0.5 };
 const faintAlpha = '22';
@@ -26,6 +27,33 @@ const toRegion = (area: MapArea): Region => ({
   latitudeDelta: Math.min(area.latSpan, 170),
   longitudeDelta: Math.min(area.lngSpan, 350),
 });
+
+function Pin({ id, point, label, view, onPress }: MapPin) {
+  const marker = useRef<MapMarker>(null);
+  const drawn = useRef(view.props);
+
+  // Android shows a snapshot of the view, and retakes it only at a new size.
+  useEffect(() => {
+    if (!isEqual(view.props, drawn.current)) {
+      drawn.current = view.props;
+      marker.current?.redraw();
+    }
+  }, [view.props]);
+
+  return (
+    <Marker
+      ref={marker}
+      identifier={id}
+      coordinate={toLatLng(point)}
+      anchor={middle}
+      accessibilityLabel={label}
+      onPress={() => onPress?.()}
+    >
+      {/* Android sizes a marker by its first native child. */}
+      <View collapsable={false}>{view}</View>
+    </Marker>
+  );
+}
 
 function Canvas({
   label,
@@ -110,17 +138,7 @@ function Canvas({
           />
         )}
         {pins.map(pin => (
-          <Marker
-            key={pin.id}
-            identifier={pin.id}
-            coordinate={toLatLng(pin.point)}
-            anchor={middle}
-            accessibilityLabel={pin.label}
-            onPress={() => pin.onPress?.()}
-          >
-            {/* Android sizes a marker by its first native child. */}
-            <View collapsable={false}>{pin.view}</View>
-          </Marker>
+          <Pin key={pin.id} {...pin} />
         ))}
       </MapView>
     </View>
