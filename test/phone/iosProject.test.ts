@@ -77,6 +77,8 @@ test('it asks only for the permissions it uses, with reasons in both languages',
   );
   expect(asked).toEqual([
     'NSCameraUsageDescription',
+    // Never asked, but the App Store wants it for a call that geolocation links.
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
@@ -89,6 +91,7 @@ test('it asks only for the permissions it uses, with reasons in both languages',
     expect(french).not.toContain(info[key]);
   }
   expect(builtBy('PBXResourcesBuildPhase')).toContain('InfoPlist.strings');
+  expect(project.knownRegions).toContain('fr');
 });
 
 test('it is entitled to Sign in with Apple and to its links', () => {
