@@ -45,6 +45,13 @@ test('a release has no backup, no cleartext and no key from the repository', () 
   );
 });
 
+test('the stored sign-in is not copied to a new phone', () => {
+  const rules = xml(`res/${application.dataExtractionRules.slice(1)}.xml`);
+  expect(
+    rules['data-extraction-rules']['device-transfer'].exclude,
+  ).toContainEqual({ domain: 'database', path: '.' });
+});
+
 test('it starts the component that index.js registers', () => {
   expect(read('java/com/kerbkey/app/MainActivity.kt')).toContain(
     `String = "${app.name}"`,

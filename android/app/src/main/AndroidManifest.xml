@@ -9,10 +9,8 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <!-- Photos come through the system's camera and picker, which need no permission. -->
 
-    <!-- Notifee asks for these on behalf of features that Kerbkey does not use. -->
+    <!-- Notifee asks for it to schedule notifications, which Kerbkey does not do. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
-    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" tools:node="remove" />
 
     <!-- A place can be searched for by name instead. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
@@ -21,6 +19,7 @@
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
+        android:dataExtractionRules="@xml/data_extraction_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:localeConfig="@xml/locale_config"
