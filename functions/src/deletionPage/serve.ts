@@ -48,6 +48,7 @@ export async function serveDeletionPage(
 ) {
   await setSecurityHeaders(request, response);
   if ('font' in request.query) {
+    // Without `dotfiles`, a project that lies under a dotted folder gets a 404.
     return response.sendFile(
       require.resolve(
         '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',

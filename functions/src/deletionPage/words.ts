@@ -26,7 +26,7 @@ const en = {
     enter: 'Continue',
     resend: 'Send a new code',
   },
-  account: 'This is the account of {{email}}.',
+  account: 'You are about to delete the account of {{email}}.',
   deleted: {
     text: 'Any refund goes back to the card that paid. You can close this page.',
   },
@@ -74,7 +74,7 @@ const fr: typeof en = {
     enter: 'Continuer',
     resend: 'Envoyer un nouveau code',
   },
-  account: 'Il s’agit du compte de {{email}}.',
+  account: 'Vous allez supprimer le compte de {{email}}.',
   deleted: {
     text: 'Tout remboursement revient sur la carte qui a payé. Vous pouvez fermer cette page.',
   },
