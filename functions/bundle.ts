@@ -1,12 +1,16 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { pick } from 'es-toolkit';
 import type { BuildOptions } from 'esbuild';
 import { dependencies } from '../package.json';
 
+/** Installed beside the bundle. All but Firebase's own are read only on first use. */
 const external = [
   '@fontsource-variable/inter',
   'firebase-admin',
   'firebase-functions',
+  'helmet',
+  'hono',
+  'nodemailer',
   'sharp',
 ] as const;
 
@@ -26,6 +30,8 @@ export async function prepareFunctionsBundle(entry: string, folder: string) {
       dependencies: pick(dependencies, external),
     }),
   );
+  // Cloud Build then installs the versions that were tested, and skips the rest.
+  await copyFile('package-lock.json', `${folder}/package-lock.json`);
   return {
     entryPoints: [entry],
     outfile: `${folder}/index.js`,

@@ -23,20 +23,24 @@ export function createFunctions(
       ),
     ),
 
-    photo: onRequest({ cors: true }, async (request, response) => {
-      const fileId = request.path.split('/').pop() ?? '';
-      const jpeg =
-        !idField.validate(fileId).error &&
-        (await readPublicPhoto((await openServer()).db, fileId));
-      if (!jpeg) {
-        response.sendStatus(404);
-        return;
-      }
-      response
-        .set('Cache-Control', 'public, max-age=31536000, immutable')
-        .type('jpeg')
-        .send(jpeg);
-    }),
+    // An instance holds up to 80 photos at once.
+    photo: onRequest(
+      { cors: true, memory: '512MiB' },
+      async (request, response) => {
+        const fileId = request.path.split('/').pop() ?? '';
+        const jpeg =
+          !idField.validate(fileId).error &&
+          (await readPublicPhoto((await openServer()).db, fileId));
+        if (!jpeg) {
+          response.sendStatus(404);
+          return;
+        }
+        response
+          .set('Cache-Control', 'public, max-age=31536000, immutable')
+          .type('jpeg')
+          .send(jpeg);
+      },
+    ),
 
     deleteAccount: onRequest(
       { secrets, memory: '512MiB' },

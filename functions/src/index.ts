@@ -1,9 +1,13 @@
 import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { defineString } from 'firebase-functions/params';
 import { createRemoteJWKSet } from 'jose';
 import { connectServer } from './connectServer';
 import { secretNames, settingsFrom } from './core/settings';
 import { createFunctions } from './createFunctions';
+
+setGlobalOptions({ region: defineString('REGION') });
 
 const app = initializeApp();
 

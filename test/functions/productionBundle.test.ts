@@ -5,7 +5,7 @@ import { prepareFunctionsBundle } from '../../functions/bundle';
 
 const FOLDER = 'build/functions-under-test';
 
-test('the production bundle holds no dev code, loads, and names a missing setting', async () => {
+test('the production bundle holds no dev code, loads only Firebase, and names a missing setting', async () => {
   const options = await prepareFunctionsBundle(
     'functions/src/index.ts',
     FOLDER,
@@ -13,20 +13,23 @@ test('the production bundle holds no dev code, loads, and names a missing settin
   const { metafile } = await build({ ...options, metafile: true });
   expect(
     Object.keys(metafile.inputs).filter(file =>
-      /^(dev|test|bench|src)\//.test(file),
+      /^(dev|test|bench|src)\/|\/(helmet|hono|nodemailer)\//.test(file),
     ),
   ).toEqual([]);
 
   const script = `
     const functions = require('./${FOLDER}');
+    const loaded = require.cache[require.resolve('./${FOLDER}')].children.map(({ id }) => id);
+    const eager = loaded.filter(id => !id.includes('firebase-'));
     functions.api.run({ data: { action: 'app.status', requestId: 'r', input: {} } })
-      .then(({ refusal }) => console.log(JSON.stringify({ names: Object.keys(functions), refusal })));`;
+      .then(({ refusal }) => console.log(JSON.stringify({ names: Object.keys(functions), eager, refusal })));`;
   const output = execFileSync(process.execPath, ['-e', script], {
     env: { GCLOUD_PROJECT: 'demo-unset', METADATA_SERVER_DETECTION: 'none' },
     stdio: 'pipe',
   });
   expect(JSON.parse(output)).toEqual({
     names: ['api', 'created', 'deleteAccount', 'photo', 'sweep'],
+    eager: [],
     refusal: { code: 'settingMissing', facts: { name: 'MINIMUM_APP_VERSION' } },
   });
 });

@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { SECOND } from '@domain/time';
 import type { ReadSetting } from '../core/settings';
 import { GatewayDown } from './http';
@@ -11,6 +10,8 @@ export type Mail = {
 export const smtpMail = (setting: ReadSetting): Mail => ({
   async send({ to, subject, text }) {
     const from = setting('MAIL_FROM');
+    // Loaded on first use, since most calls send no mail.
+    const { createTransport } = await import('nodemailer');
     const transport = createTransport({
       url: setting('SMTP_URL'),
       connectionTimeout: 4 * SECOND,
