@@ -274,6 +274,8 @@ service cloud.firestore {
         && incoming().id == id
         && id == incoming().bookingId + '_' + incoming().side
         && suits(stored('bookings', incoming().bookingId))
+        // A deleted user's name is forgotten, so it could not be masked.
+        && isStored('users', incoming().subjectId)
         && isWhole(incoming().stars, 1, 5)
         && fits(incoming().comment, 1000)
         && incoming().visibility == 'sealed'

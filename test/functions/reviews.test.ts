@@ -4,6 +4,7 @@ import { startRun } from '@server/core/run';
 import { followCreated } from '@server/entryPoints';
 import { runReviewTimer } from '@server/reviews/publish';
 import { setReviewVisibility } from '@server/reviews/visibility';
+import { deleteAccount } from '../support/erasure';
 import { noticesOf, testWorld } from '../support/world';
 
 const world = testWorld();
@@ -73,6 +74,13 @@ test('both are invited once, a day after check-out', async () => {
     ['reviewInvited'],
     ['reviewInvited'],
   ]);
+});
+
+test('nobody is invited to review a deleted user', async () => {
+  const { host, renter } = await world.trip('completed');
+  await deleteAccount(renter);
+  await world.pass(DAY);
+  expect(await told(host)).toEqual([]);
 });
 
 test('hiding and restoring a review keeps the ratings true', async () => {

@@ -106,6 +106,12 @@ test('each side reviews a finished trip, sealed, within the policy’s days', as
   expect(await reviews(await aged(0), {}, 'stranger')).toBe(false);
 });
 
+test('nobody reviews a deleted user, whose name could not be masked', async () => {
+  const reviews = id =>
+    mayWrite('other', 'reviews', reviewRoles(tripOf(id, 'completed'), 'host'));
+  expect(await those(['suspended', 'deleted'], reviews)).toEqual(['suspended']);
+});
+
 test.each([
   ['public', intersection(kinds, members)],
   ['hidden', ['owner', 'support']],

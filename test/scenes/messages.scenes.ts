@@ -29,20 +29,27 @@ scene('threads', async ({ world, open, show }) => {
   );
   await world.setClock(Date.now() - 20 * MINUTE);
   await world.message(renter, booking, 'Perfect, thanks');
-  await world.message(host, booking, 'It is parked by the blue gate.');
+  await world.message(
+    host,
+    booking,
+    'Shit, sorry. It is parked by the blue gate.',
+  );
   const other = await world.person({
     displayName: 'Maximiliana Featherstonehaugh-Cholmondeley',
   });
   await world.trip('requested', { renter, host: other });
   await sees(page, 'Maximiliana');
+  await sees(page, '****, sorry.');
   await show(page, 'messages-list');
 
   await tap(page, /Marcus Reed/);
   await sees(page, 'Perfect, thanks');
   await show(page, 'messages-thread');
-  await tap(page, /blue gate/);
+  await tap(page, /^\*{4}, sorry/);
   await sees(page, 'Report this message');
   await show(page, 'messages-report');
+  await tap(page, 'Show the hidden words');
+  await sees(page, 'Shit, sorry.');
   await tap(page, 'Report this message');
   await page.getByRole('radio').first().click();
   await tap(page, 'Send report');
@@ -102,13 +109,17 @@ scene('reviews', async ({ world, open, show }) => {
   await sees(page, 'Reviews have closed');
   await show(page, 'messages-review-closed');
   await world.setClock(booking.completedAt);
+  await change(world, 'profiles', host.id, { deleted: true });
+  await sees(page, 'has deleted their account');
+  await show(page, 'messages-review-left');
+  await change(world, 'profiles', host.id, { deleted: false });
   await page
     .getByRole('textbox')
     .fill('Clean, and the sofa went in with room to spare.');
   await tap(page, 'Send review');
   await sees(page, 'Review sent');
   await show(page, 'messages-review-sealed');
-  await world.review(host, booking, 5, 'Back early and spotless.');
-  await sees(page, 'spotless');
+  await world.review(host, booking, 5, 'Back early and spotless, no bullshit.');
+  await sees(page, 'spotless, no ********.');
   await show(page, 'messages-review-public');
 });

@@ -54,6 +54,13 @@ export async function publishIfDue(work: Work, booking: Booking) {
 }
 
 async function invite(work: Work, booking: Booking) {
+  const parties = await Promise.all(
+    sides.map(side => work.get('users', booking[`${side}Id`])),
+  );
+  // The rules refuse a review of a deleted user.
+  if (parties.includes(null)) {
+    return;
+  }
   const written = await reviewsOf(work, booking);
   for (const side of sides) {
     if (!written.some(review => review.side === side)) {

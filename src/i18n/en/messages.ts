@@ -126,6 +126,10 @@ export const messages = {
       title: 'Reviews have closed',
       text: 'A trip can be reviewed in the 10 days after the car is returned.',
     },
+    subjectLeft: {
+      title: 'Reviews have closed',
+      text: 'The other person has deleted their account.',
+    },
     notOpen: {
       title: 'Nothing to review yet',
       text: 'The renter and the host can review a trip after check-out.',

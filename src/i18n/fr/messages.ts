@@ -132,6 +132,10 @@ export const messages = {
       title: 'Les avis sont clos',
       text: 'Un trajet peut être noté pendant 10 jours après le retour.',
     },
+    subjectLeft: {
+      title: 'Les avis sont clos',
+      text: 'L’autre personne a supprimé son compte.',
+    },
     notOpen: {
       title: 'Rien à noter pour l’instant',
       text: 'Le locataire et l’hôte peuvent noter un trajet après le retour.',

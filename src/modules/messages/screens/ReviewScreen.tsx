@@ -15,6 +15,7 @@ import { ReviewFormPage } from '../components/ReviewFormPage';
 const looks = {
   sent: { icon: 'checkmark', tone: 'good' },
   closed: { icon: 'time-outline', tone: 'done' },
+  subjectLeft: { icon: 'person-remove-outline', tone: 'done' },
   notOpen: { icon: 'star-outline', tone: 'waiting' },
 } as const;
 
@@ -53,10 +54,12 @@ function TripReview({ booking }: Props) {
   return (
     <LoadedPage title={t('review.title')} source={{ ...own, data }}>
       {isSent =>
-        isSent || period === 'closed' ? (
-          <OutcomePage booking={booking} state={isSent ? 'sent' : 'closed'} />
-        ) : (
+        isSent ? (
+          <OutcomePage booking={booking} state="sent" />
+        ) : period === 'open' ? (
           <ReviewFormPage booking={booking} side={side} />
+        ) : (
+          <OutcomePage booking={booking} state={period} />
         )
       }
     </LoadedPage>
