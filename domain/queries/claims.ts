@@ -40,3 +40,9 @@ export const inspectedTripsOfCar = (
     orderBy: [['checkIn.at', 'desc']],
     limit,
   });
+
+export const anyInspectionShowing = (photoUrl: string) =>
+  query('inspections', {
+    where: [['photoUrls', 'array-contains', photoUrl]],
+    limit: 1,
+  });

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
+import { addClaim } from '@dev/world/claims';
 import { limits, rates } from '@domain/limits';
+import { DAY } from '@domain/time';
 import { readPublicPhoto } from '@server/photos/photoStore';
 import { outcomeOf, testWorld } from '../support/world';
 
@@ -92,4 +94,63 @@ test('a photo taken off a listing is deleted, unless a trip or a copied car show
     car.photoUrls.map(id => readPublicPhoto(world.db, `${id}_small`)),
   );
   expect(files.map(Boolean)).toEqual([true, true, false, true]);
+});
+
+describe('a photo that nothing uses', () => {
+  async function add(person, purpose, bookingId = null) {
+    const jpeg = await picture(8, 8).jpeg().toBuffer();
+    return (await upload(person, jpeg, { purpose, bookingId })).photoUrl;
+  }
+  const stillThere = async photos => {
+    const files = (await world.all('photoFiles')).map(({ id }) => id).join();
+    return Object.keys(photos).filter(name => files.includes(photos[name]));
+  };
+
+  test('goes after 30 days, while those of claims and listing drafts stay', async () => {
+    const { host, renter, booking } = await world.trip('completed');
+    const photos = {
+      claimed: await add(host, 'claim', booking.id),
+      contested: await add(renter, 'claim', booking.id),
+      drafted: await add(host, 'listing'),
+      retaken: await add(renter, 'checkout', booking.id),
+      unsent: await add(host, 'claim', booking.id),
+    };
+    const { id: claimId } = await addClaim(world, booking, {
+      photoUrls: [photos.claimed],
+    });
+    await renter.call('claim.contest', {
+      claimId,
+      note: 'It was there before.',
+      photoUrls: [photos.contested],
+    });
+    await host.call('claim.withdraw', { claimId });
+    await world.pass(30 * DAY - 1);
+    expect(await stillThere(photos)).toEqual(Object.keys(photos));
+    await world.pass(1);
+    expect(await stillThere(photos)).toEqual([
+      'claimed',
+      'contested',
+      'drafted',
+    ]);
+  });
+
+  test('stays while its trip could take it, and for good in a check-in that failed', async () => {
+    const { renter, booking } = await world.trip('confirmed', {
+      inHours: 40 * 24,
+    });
+    const photos = {
+      inspected: await add(renter, 'checkin', booking.id),
+      queued: await add(renter, 'checkin', booking.id),
+    };
+    await world.pass(30 * DAY);
+    expect(await stillThere(photos)).toEqual(['inspected', 'queued']);
+
+    const { inspectionId } = await world.inspect(booking, 'checkin');
+    await world.db.transact(async tx =>
+      tx.update('inspections', inspectionId, { photoUrls: [photos.inspected] }),
+    );
+    await world.passTo(booking.end);
+    await world.pass(30 * DAY);
+    expect(await stillThere(photos)).toEqual(['inspected']);
+  });
 });

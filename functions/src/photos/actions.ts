@@ -6,6 +6,7 @@ import { photoPurposes, tripPurposes } from '@domain/records/photos';
 import { idField } from '@domain/schemas/fields';
 import { refuseIf, type Actions, type UserCall } from '../core/action';
 import { spendRate } from '../core/rateLimit';
+import { watchTripPhoto } from './forgetPhoto';
 import { storePhoto } from './photoStore';
 import { resizePhoto } from './resize';
 
@@ -48,6 +49,10 @@ export const photoActions: Actions<'photo.upload'> = {
       return call.once(async work => {
         const photo = { ...origin, id: call.key, ownerId, createdAt: work.now };
         storePhoto(work, photo, viewerIds, files);
+        // Not a listing's: its draft may wait on the phone for any time.
+        if (photo.bookingId) {
+          watchTripPhoto(work, photo.id);
+        }
         return { photoUrl: photo.id };
       });
     },
