@@ -154,3 +154,25 @@ test('a real client names the setting that it lacks', async () => {
     'MAIL_FROM',
   ]);
 });
+
+test.each([
+  ['capture', { id: 'a', declined: null, more: 1 }, { id: 'a' }],
+  ['payOut', { id: null, declined: 'closed' }, { declined: 'closed' }],
+  ['payOut', { id: 'a', declined: 'closed' }, { declined: 'closed' }],
+  ['payOut', { id: 'a', declined: true }, 'unknown'],
+  ['refund', { error: 'Try later' }, 'unknown'],
+  ['saveCard', { id: 'a' }, 'unknown'],
+  ['payoutAccount', { id: 'a', status: 'closed' }, 'unknown'],
+  ['find', {}, 'unknown'],
+  ['pair', {}, 'unknown'],
+  ['send', { state: 'ok' }, 'unknown'],
+  ['check', {}, 'unknown'],
+])('%s, answered %j, gives %j', async (name, answer, meaning) => {
+  const answered = jest.spyOn(global, 'fetch');
+  answered.mockResolvedValueOnce(Response.json(answer));
+  const ask = { ...clients.payments, ...clients.vehicleAccess }[name];
+  const outcome = await ask({ reference: 'r' }).catch(
+    error => error instanceof GatewayDown && 'unknown',
+  );
+  expect(outcome).toEqual(meaning);
+});

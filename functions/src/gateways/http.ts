@@ -1,10 +1,16 @@
+import Joi from 'joi';
 import { SECOND } from '@domain/time';
 import type { ReadSetting } from '../core/settings';
 
 /** No usable answer came. The gateway may or may not have acted. */
 export class GatewayDown extends Error {}
 
-type Options = { idempotencyKey?: string; timeout?: number };
+type Options = {
+  idempotencyKey?: string;
+  timeout?: number;
+  /** A reply of any other shape says nothing of what happened. */
+  expected?: Joi.Schema;
+};
 
 /** A JSON client for the address and key that the operator set. */
 export const gatewayClient =
@@ -12,7 +18,11 @@ export const gatewayClient =
   async <Reply>(
     path: string,
     body: object,
-    { idempotencyKey, timeout = 10 * SECOND }: Options = {},
+    {
+      idempotencyKey,
+      timeout = 10 * SECOND,
+      expected = Joi.any(),
+    }: Options = {},
   ) => {
     const url = `${setting(`${name}_URL`).replace(/\/$/, '')}/${path}`;
     const headers = {
@@ -31,7 +41,10 @@ export const gatewayClient =
       if (!response.ok) {
         throw new Error(`HTTP ${response.status}`);
       }
-      return (await response.json()) as Reply;
+      return (await expected.validateAsync(await response.json(), {
+        presence: 'required',
+        stripUnknown: true,
+      })) as Reply;
     } catch (error) {
       throw new GatewayDown(`${name} ${path}: ${(error as Error).message}`);
     }

@@ -1,3 +1,4 @@
+import Joi from 'joi';
 import type { SavedCard } from '@domain/records/people';
 import type { ReadSetting } from '../core/settings';
 import { gatewayClient } from './http';
@@ -34,22 +35,50 @@ export type Payments = {
   find(query: { reference: string }): Promise<{ id: string | null }>;
 };
 
+const outcomeWith = (fields: Joi.SchemaMap) =>
+  Joi.alternatives(
+    Joi.object({ declined: Joi.string() }),
+    Joi.object({
+      ...fields,
+      id: Joi.string(),
+      declined: Joi.valid(null).optional().strip(),
+    }),
+  );
+
+const cardFields = {
+  brand: Joi.string().allow(''),
+  last4: Joi.string(),
+  expiryMonth: Joi.number(),
+  expiryYear: Joi.number(),
+};
+
+const account = Joi.object({
+  id: Joi.string(),
+  status: Joi.valid('pending', 'active'),
+  onboardingUrl: Joi.string(),
+});
+
+const finding = Joi.object({ id: Joi.string().allow(null) });
+
 export function paymentsClient(setting: ReadSetting): Payments {
   const post = gatewayClient(setting, 'PAYMENTS');
   const order =
-    <Reply>(path: string) =>
+    <Reply>(path: string, fields = {}) =>
     (body: { reference: string }) =>
-      post<Reply>(path, body, { idempotencyKey: body.reference });
+      post<Reply>(path, body, {
+        idempotencyKey: body.reference,
+        expected: outcomeWith(fields),
+      });
   return {
-    saveCard: order('save-card'),
+    saveCard: order('save-card', cardFields),
     removeCard: order('remove-card'),
     createHold: order('create-hold'),
     capture: order('capture'),
     release: order('release'),
     refund: order('refund'),
     payOut: order('pay-out'),
-    payoutAccount: body => post('payout-account', body),
-    find: body => post('find', body),
+    payoutAccount: body => post('payout-account', body, { expected: account }),
+    find: body => post('find', body, { expected: finding }),
   };
 }
 

@@ -1,3 +1,4 @@
+import Joi from 'joi';
 import { policy } from '@domain/policy';
 import type { CarCommandKind } from '@domain/records/trips';
 import type { ReadSetting } from '../core/settings';
@@ -19,15 +20,21 @@ export type VehicleAccess = {
   check(query: { commandId: string }): Promise<CommandState>;
 };
 
+const pairing = Joi.object({ deviceId: Joi.string().allow(null) });
+const commandState = Joi.object({
+  state: Joi.valid('confirmed', 'refused', 'pending'),
+});
+
 export function vehicleAccessClient(setting: ReadSetting): VehicleAccess {
   const post = gatewayClient(setting, 'VEHICLE_ACCESS');
   return {
-    pair: body => post('pair', body),
+    pair: body => post('pair', body, { expected: pairing }),
     send: body =>
       post('send', body, {
         idempotencyKey: body.commandId,
         timeout: policy.carAnswersWithin,
+        expected: commandState,
       }),
-    check: body => post('check', body),
+    check: body => post('check', body, { expected: commandState }),
   };
 }
