@@ -1,43 +1,32 @@
 import { useEffect } from 'react';
-import { withTimeout } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
-import { SECOND } from '@domain/time';
 import { useAppDispatch, useAppSelector, useOnline } from '@/store/hooks';
 import { perform } from '@/store/outside';
 import { preferences } from '@/store/preferences';
-import { useTask } from './useTask';
 
-const SIGN_OUT_PATIENCE = 5 * SECOND;
+const { chosen } = preferences.actions;
 
-const useToken = () =>
-  useAppSelector(state => state.preferences.installationId);
-
-/** Has pushes for the signed-in user sent here. Each start and reconnection tries. */
-export function useRegisteredInstallation() {
+/**
+ * Has pushes sent here for whoever is signed in, and ends them once nobody is.
+ * Each start and reconnection tries, so a sign-out while offline counts too.
+ */
+export function useInstallation() {
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const token = useToken();
+  const userId = useAppSelector(state => state.session.userId);
+  const token = useAppSelector(state => state.preferences.installationId);
+  const mayGetPushes = useAppSelector(state => state.preferences.mayGetPushes);
   useEffect(() => {
-    if (!token) {
-      dispatch(preferences.actions.chosen({ installationId: uuid() }));
-    } else if (online) {
+    if (userId && !mayGetPushes) {
+      dispatch(chosen({ installationId: token ?? uuid(), mayGetPushes: true }));
+    } else if (userId !== undefined && token && mayGetPushes && online) {
       void Promise.allSettled([
-        dispatch(perform('installation.register', { token })),
+        userId
+          ? dispatch(perform('installation.register', { token }))
+          : dispatch(perform('installation.forget', { token })).then(() =>
+              dispatch(chosen({ mayGetPushes: false })),
+            ),
       ]);
     }
-  }, [dispatch, online, token]);
-}
-
-/** Ends pushes to this phone. It never throws, and never holds a sign-out up for long. */
-export function useForgetInstallation(): () => Promise<unknown> {
-  const dispatch = useAppDispatch();
-  const token = useToken();
-  return useTask(async () => {
-    if (token) {
-      await withTimeout(
-        () => dispatch(perform('installation.forget', { token })),
-        SIGN_OUT_PATIENCE,
-      );
-    }
-  }).run;
+  }, [dispatch, mayGetPushes, online, token, userId]);
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useInstallation } from '@/hooks/useInstallation';
 import { watchSession } from '@/services/session.service';
 import { api } from '@/store/api';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -21,6 +22,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const restored = useAppSelector(state => state.restored);
   const known = useAppSelector(state => state.session.userId !== undefined);
+  useInstallation();
 
   useEffect(() => {
     if (!restored) {

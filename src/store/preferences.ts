@@ -8,6 +8,8 @@ export type Preferences = {
   welcomed: boolean;
   /** The random token by which the push gateway knows this copy of the app. */
   installationId: string | null;
+  /** From a sign-in until the server has heard of the sign-out. */
+  mayGetPushes: boolean;
 };
 
 const initialState: Preferences = {
@@ -15,6 +17,7 @@ const initialState: Preferences = {
   language: null,
   welcomed: false,
   installationId: null,
+  mayGetPushes: false,
 };
 
 /** Choices that belong to the phone, and so outlast a sign-out. */

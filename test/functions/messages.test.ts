@@ -153,10 +153,10 @@ test('an installation belongs to its last user, and is forgotten despite an outa
   const phone = { token: 'phone' };
   await first.call('installation.register', phone);
   await second.call('installation.register', phone);
-  await first.call('installation.forget', phone);
+  await first.call('installation.forget', { token: 'another' });
   expect((await world.observe()).installations).toEqual({ phone: second.id });
   await world.control({ push: 'down' });
-  await second.call('installation.forget', phone);
+  await world.callAs(null)('installation.forget', phone);
   await world.control({ push: 'up' });
   await world.pass(HOUR);
   expect((await world.observe()).installations).toEqual({});

@@ -19,6 +19,9 @@ import {
 const expectTab = (page, name) =>
   expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
 
+const pushedTo = async world =>
+  Object.values((await world.observe()).installations);
+
 async function signOut(page) {
   await tap(page, /Profile/, 'tab');
   await tap(page, 'Sign out');
@@ -92,7 +95,25 @@ test('sign-in: a newcomer joins by code, stays signed in, and leaves nothing beh
   await expect
     .poll(() => phoneStorage(page))
     .not.toMatch(/silva|ana@|555-?0123/i);
-  expect((await world.observe()).installations).toEqual({});
+  await expect.poll(() => pushedTo(world)).toEqual([]);
+});
+
+test('sign-out: made offline, it ends the pushes once the phone is back', async ({
+  world,
+  open,
+}) => {
+  const person = await world.person();
+  const page = await open(null);
+  await tap(page, 'Skip');
+  await askForCode(page, person.email);
+  await field(page, 'Six-digit code').fill(await mailedCode(page, world));
+  await expectTab(page, 'Home');
+  await expect.poll(() => pushedTo(world)).toEqual([person.id]);
+  await setPhone(page, { network: 'offline' });
+  await signOut(page);
+  expect(await pushedTo(world)).toEqual([person.id]);
+  await setPhone(page, { network: 'online' });
+  await expect.poll(() => pushedTo(world)).toEqual([]);
 });
 
 test('sign-in: lost replies cost nothing, and the link that was opened follows', async ({
@@ -122,7 +143,7 @@ test('platform sign-in: Apple makes an account, and Google joins it after a code
   }
   await tap(page, 'Skip');
   await tap(page, 'Continue with Apple');
-  await tap(page, 'Not now');
+  await tap(page, 'Cancel');
   await continueWith('Apple');
   await expect(field(page, 'Name')).toHaveValue('Sam Rivera');
   await field(page, 'Phone number').fill('+33 6 12 34 56 78');

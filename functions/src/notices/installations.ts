@@ -26,12 +26,13 @@ export const installationActions: Actions<
       }),
   },
 
+  // The app asks once it is signed out. Only that phone knows the token.
   'installation.forget': {
-    access: 'account',
+    access: 'anyone',
     input: { token: idField },
-    run: ({ transact, user }, { token }) =>
+    run: ({ transact }, { token }) =>
       transact(async work => {
-        if ((await work.get('installations', token))?.userId === user.id) {
+        if (await work.get('installations', token)) {
           forgetInstallation(work, token);
         }
       }),

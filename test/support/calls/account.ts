@@ -81,14 +81,8 @@ export const accountCalls = {
   'payout.connect': own({}),
   'notices.readAll': own({}),
   'installation.register': own({ token: 'phone' }),
-  'installation.forget': {
-    by: renter,
-    suspended: true,
-    // And ignored, so that signing out never fails.
-    others: 'accepted',
-    async input(market) {
-      await market.renter.call('installation.register', { token: 'phone' });
-      return { token: 'phone' };
-    },
-  },
+  'installation.forget': open(async market => {
+    await market.renter.call('installation.register', { token: 'phone' });
+    return { token: 'phone' };
+  }),
 };

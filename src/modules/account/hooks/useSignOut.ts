@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useForgetInstallation } from '@/hooks/useInstallation';
 import { useBackend, useDevice } from '@/providers/outside';
 import { endSession } from '@/services/session.service';
 
@@ -7,11 +6,9 @@ import { endSession } from '@/services/session.service';
 export function useSignOut() {
   const backend = useBackend();
   const device = useDevice();
-  const forgetInstallation = useForgetInstallation();
   const [busy, setBusy] = useState(false);
   async function run() {
     setBusy(true);
-    await forgetInstallation();
     await device.platformSignIn.forget().catch(device.reportCrash);
     await endSession(backend);
   }

@@ -11,7 +11,6 @@ import { paths } from '@domain/paths';
 import { unreadNotices } from '@domain/queries/core';
 import type { Notice } from '@domain/records/messages';
 import { useFormat } from '@/hooks/useFormat';
-import { useRegisteredInstallation } from '@/hooks/useInstallation';
 import { useMe } from '@/hooks/useMe';
 import { useList } from '@/hooks/useRecords';
 import type { Routes } from '@/navigation/routes';
@@ -80,7 +79,6 @@ export function NoticeWorker() {
   const backend = useBackend();
   const linkTo = useLinkTo();
   const { data: unread } = useList(unreadNotices(useMe().id));
-  useRegisteredInstallation();
   useBanners(unread);
 
   const follow = useEffectEvent((path: string) => {
