@@ -65,10 +65,16 @@ service cloud.firestore {
         return hasExactly(settings, ['pushTrips', 'pushMessages', 'mailUrgent'])
           && settings.values().hasOnly([true, false]);
       }
+      // A host names another draft only once their last has gone.
+      function keepsOneDraft(lastId, nextId) {
+        return nextId == lastId || (isId(nextId)
+          && (lastId == null || !existsAfter(/databases/$(database)/documents/listings/$(lastId))));
+      }
       allow get: if isUser(id) || (request.auth != null && request.auth.uid == id && resource == null);
       allow read: if isSupport();
       allow update: if isUser(id)
-        && changesOnly(['locale', 'noticeSettings', 'blockedIds'])
+        && changesOnly(['locale', 'noticeSettings', 'blockedIds', 'draftId'])
+        && keepsOneDraft(resource.data.draftId, incoming().draftId)
         && incoming().locale.matches('(en|fr)(-[A-Z]{2})?')
         && areNoticeSettings(incoming().noticeSettings)
         && areIds(incoming().blockedIds, 0, 200);
@@ -154,8 +160,9 @@ service cloud.firestore {
       }
       allow get: if isAbsent();
       allow read: if isUser(resource.data.hostId);
-      allow create: if isOwnDraft() && isId(id) && isOwnId();
+      allow create: if isOwnDraft() && id == me().draftId && isOwnId();
       allow update: if isOwnDraft() && resource.data.hostId == incoming().hostId;
+      allow delete: if isAbsent() || isUser(resource.data.hostId);
     }
 
     // Trips
@@ -234,7 +241,6 @@ service cloud.firestore {
         let other = stored('users', trip.renterId == request.auth.uid ? trip.hostId : trip.renterId);
         // Nobody writes to a deleted user, for whom `other` is an error.
         return isParty(trip) && other != null
-          && me().mutedUntil <= request.time.toMillis()
           // While a car is being handed over, both sides must be able to talk.
           && (trip.status in ['confirmed', 'active']
             || !(me().suspended || request.auth.uid in other.blockedIds || other.id in me().blockedIds));
@@ -247,7 +253,27 @@ service cloud.firestore {
         && isId(id) && isId(incoming().bookingId)
         && mayWriteIn(stored('bookings', incoming().bookingId))
         && fits(incoming().text, 2000) && incoming().text.trim() != ''
-        && incoming().sentAt == request.time;
+        && incoming().sentAt == request.time
+        && getAfter(/databases/$(database)/documents/messageCounts/$(request.auth.uid)).data.messageId == id;
+    }
+    // One step for each message: up to 60, or back to 1 after five minutes.
+    match /messageCounts/{id} {
+      function stepsFrom(count, since) {
+        return incoming().get('since', null) == since
+          ? incoming().count == count + 1
+          : incoming().count == 1 && incoming().since == request.time
+            && (since == null || request.time >= since + duration.value(5, 'm'));
+      }
+      function isOwnCount() {
+        return isUser(id)
+          && incoming().keys().hasOnly(['id', 'count', 'since', 'messageId'])
+          && incoming().id == id
+          && isId(incoming().messageId)
+          && isWhole(incoming().count, 1, 60);
+      }
+      allow get: if isUser(id);
+      allow create: if isOwnCount() && stepsFrom(0, null);
+      allow update: if isOwnCount() && stepsFrom(resource.data.count, resource.data.get('since', null));
     }
     match /threads/{id} {
       allow get: if isAbsent();

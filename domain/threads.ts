@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { rates } from './limits';
 import { withoutOffence } from './offence/filter';
-import type { Message, Stamp, Thread } from './records/messages';
+import type { Message, MessageCount, Stamp, Thread } from './records/messages';
 import type { User } from './records/people';
 import type { Booking, Party } from './records/trips';
 
@@ -16,11 +16,7 @@ export const sideOf = (thread: Pick<Thread, 'renterId'>, userId: string) =>
   thread.renterId === userId ? 'renter' : 'host';
 
 /** The latest stamps, oldest first. Repeats and arrival order change nothing. */
-export const withStamp = (
-  stamps: Stamp[],
-  { id, sentAt }: Stamp,
-  most: number,
-) =>
+const withStamp = (stamps: Stamp[], { id, sentAt }: Stamp, most: number) =>
   sortBy(
     uniqBy([...stamps, { id, sentAt }], stamp => stamp.id),
     ['sentAt', 'id'],
@@ -74,21 +70,19 @@ export function withReading(
   });
 }
 
-/** Until when a sender must wait, given their latest messages; 0 if they need not. */
-export function muteAfter(recent: Stamp[]) {
-  const { most, per } = rates.message;
-  const [first, last] = [recent.at(-most), recent.at(-1)];
-  return first && last && last.sentAt < first.sentAt + per
-    ? first.sentAt + per
-    : 0;
-}
+/** The next message must start a new count. */
+export const isSpent = (counted: MessageCount | null) =>
+  (counted?.count ?? 0) >= rates.message.most;
 
-/** What the rules would refuse a message for, as far as its sender may know. */
+/** Until when the rules refuse a new count; 0 if none is needed. */
+export const mutedUntil = (counted: MessageCount | null) =>
+  counted?.since && isSpent(counted) ? counted.since + rates.message.per : 0;
+
+/** Why the rules would refuse a message to this person, as far as its sender may know. */
 export function whySilenced(
   booking: Booking,
   me: User,
   other: { id: string; deleted: boolean },
-  now: number,
 ) {
   const mustTalk = ['confirmed', 'active'].includes(booking.status);
   if (other.deleted) {
@@ -97,8 +91,5 @@ export function whySilenced(
   if (!mustTalk && me.suspended) {
     return 'suspended';
   }
-  if (!mustTalk && me.blockedIds.includes(other.id)) {
-    return 'blocked';
-  }
-  return now < me.mutedUntil ? 'muted' : null;
+  return !mustTalk && me.blockedIds.includes(other.id) ? 'blocked' : null;
 }

@@ -32,8 +32,15 @@ export type Thread = Record<Party, ThreadSide> &
     unreadBy: string[];
   };
 
-/** A user's latest messages in any thread, under their id, for the rate limit. */
-type SendingLog = { id: string; recent: Stamp[] };
+/** A user's messages in any thread, under their id. The rules hold it to the rate. */
+export type MessageCount = {
+  id: string;
+  count: number;
+  /** When this count began. A user's first has none. */
+  since?: number;
+  /** The last message counted. */
+  messageId: string;
+};
 
 /** One per side, with the id `{bookingId}_{side}`. */
 export type Review = {
@@ -71,7 +78,7 @@ export type MessageRecords = {
   installations: Installation;
   messages: Message;
   threads: Thread;
-  sendingLogs: SendingLog;
+  messageCounts: MessageCount;
   reviews: Review;
   notices: Notice;
 };

@@ -53,8 +53,6 @@ export type User = {
   payoutStatus: 'none' | 'pending' | 'active';
   /** Claims that the card declined. The user cannot book while there are any. */
   unpaidClaimIds: string[];
-  /** Rules refuse this user's messages until then. */
-  mutedUntil: number;
   /** Null until the first-time details are in. */
   termsAcceptedAt: number | null;
   createdAt: number;
@@ -64,6 +62,8 @@ export type User = {
   locale: string;
   noticeSettings: NoticeSettings;
   blockedIds: string[];
+  /** The one listing draft that the rules let them create. */
+  draftId: string | null;
 };
 
 export type Rating = {

@@ -2,7 +2,7 @@ import {
   doc,
   getDocFromServer,
   serverTimestamp,
-  setDoc,
+  writeBatch,
 } from 'firebase/firestore';
 import type { Records } from '@domain/records';
 import type { Backend } from './backend.service';
@@ -20,11 +20,14 @@ export async function writeOnce<C extends keyof typeof timeFields>(
   { db }: Backend,
   to: C,
   record: Omit<Records[C], 'createdAt' | 'sentAt'> & { id: string },
+  batch = writeBatch(db),
 ) {
   const target = doc(db, to, record.id);
   try {
     await confirmed(
-      setDoc(target, { ...record, [timeFields[to]]: serverTimestamp() }),
+      batch
+        .set(target, { ...record, [timeFields[to]]: serverTimestamp() })
+        .commit(),
     );
   } catch (error) {
     // The rules refuse a retry whose first try did arrive.

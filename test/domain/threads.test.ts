@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { range } from 'es-toolkit';
-import { rates } from '@domain/limits';
 import { arrivals } from '@domain/notices/arrivals';
-import { muteAfter, preview, withMessage, withReading } from '@domain/threads';
+import { preview, withMessage, withReading } from '@domain/threads';
 
 const side = { unread: [], readUpTo: 0, noticeId: null };
 const empty = {
@@ -49,14 +48,6 @@ test('reading covers a late trigger, but never a message yet to be sent', () => 
   const read = withReading(withMessage(empty, said('b', 20)), 'host', 9999);
   expect(withMessage(read, said('a', 10)).unreadBy).toEqual([]);
   expect(withMessage(read, said('c', 21)).unreadBy).toEqual(['h']);
-});
-
-test('a sender waits only once a whole allowance falls inside the period', () => {
-  const { most, per } = rates.message;
-  const burst = range(most - 1).map(() => ({ sentAt: 100 }));
-  expect(muteAfter(burst)).toBe(0);
-  expect(muteAfter([...burst, { sentAt: 99 + per }])).toBe(100 + per);
-  expect(muteAfter([...burst, { sentAt: 100 + per }])).toBe(0);
 });
 
 test('a preview is one line, and splits no character', () => {

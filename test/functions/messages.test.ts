@@ -2,10 +2,10 @@ import { range } from 'es-toolkit';
 import { doc, getDoc, updateDoc } from 'firebase/firestore';
 import { rates } from '@domain/limits';
 import { threadsOf, unreadThreads } from '@domain/queries/messages';
-import { whySilenced } from '@domain/threads';
-import { HOUR } from '@domain/time';
+import { mutedUntil, whySilenced } from '@domain/threads';
+import { HOUR, MINUTE, SECOND } from '@domain/time';
 import { followCreated } from '@server/entryPoints';
-import { writeOnce } from '@/services/evidence.service';
+import { sendMessage } from '@/services/messages.service';
 import { fetchList } from '@/services/records.service';
 import { connectClients, isAllowed } from '../support/client';
 import { outcomeOf, testWorld } from '../support/world';
@@ -24,15 +24,20 @@ const changeUser = (person, change) =>
 const messageNotices = async () =>
   (await world.all('notices')).filter(({ kind }) => kind === 'newMessage');
 
+const countOf = person => world.db.get('messageCounts', person.id);
+
 let written = 0;
-const maySend = (person, booking, id = `m${written++}`) =>
+const maySend = (
+  person,
+  booking,
+  { id = `m${written++}`, counted = null } = {},
+) =>
   isAllowed(
-    writeOnce(appOf(person), 'messages', {
-      id,
-      bookingId: booking.id,
-      senderId: person.id,
-      text: 'Hello',
-    }),
+    sendMessage(
+      appOf(person),
+      { id, bookingId: booking.id, senderId: person.id, text: 'Hello' },
+      counted,
+    ),
   );
 
 test('each message is counted and pushed once, and the inbox holds the latest', async () => {
@@ -91,10 +96,13 @@ test('only its parties read a thread, and only the server writes it', async () =
 
 test('a send that is retried after it arrived makes one message', async () => {
   const { renter, booking } = await world.trip('confirmed');
-  expect(await maySend(renter, booking, 'same')).toBe(true);
-  expect(await maySend(renter, booking, 'same')).toBe(true);
-  expect(await maySend(renter, booking, 'cannot be reported')).toBe(false);
+  expect(await maySend(renter, booking, { id: 'same' })).toBe(true);
+  expect(await maySend(renter, booking, { id: 'same' })).toBe(true);
+  expect(await maySend(renter, booking, { id: 'cannot be reported' })).toBe(
+    false,
+  );
   expect(await world.all('messages')).toHaveLength(1);
+  expect(await countOf(renter)).toMatchObject({ count: 1 });
   await followCreated(world.server, 'messages', 'same');
   expect((await threadOf(booking)).host.unread).toHaveLength(1);
 });
@@ -108,26 +116,48 @@ test.each([
     const { host, renter, booking } = await world.trip(status);
     await changeUser(renter, { blockedIds: [host.id] });
     const me = await world.db.need('users', renter.id);
-    expect(whySilenced(booking, me, host, world.now())).toBe(reason);
+    expect(whySilenced(booking, me, host)).toBe(reason);
     expect(await maySend(renter, booking)).toBe(!reason);
     expect(await maySend(host, booking)).toBe(!reason);
   },
 );
 
-test('a sender at the rate is muted in real time, and the other is not', async () => {
+test('a burst stops at the rate with no trigger run, until the period is over', async () => {
+  const { most, per } = rates.message;
   const { host, renter, booking } = await world.trip('confirmed');
-  await world.setClock(Date.now() + HOUR);
-  const first = await world.message(renter, booking, 'Hello');
-  for (const number of range(rates.message.most - 2)) {
-    await world.message(renter, booking, `Hello ${number}`);
-  }
-  const mutedUntil = async () =>
-    (await world.db.need('users', renter.id)).mutedUntil;
-  expect(await mutedUntil()).toBe(0);
-  await world.message(renter, booking, 'The last one allowed');
-  expect(await mutedUntil()).toBe(first.sentAt + rates.message.per);
-  expect(await maySend(renter, booking)).toBe(false);
+  const setCount = (count, age) =>
+    world.db.transact(async tx =>
+      tx.set('messageCounts', {
+        id: renter.id,
+        count,
+        since: new Date(Date.now() - age),
+        messageId: 'last',
+      }),
+    );
+  await setCount(most - 3, per - MINUTE);
+  expect(
+    await Promise.all(range(5).map(() => maySend(renter, booking))),
+  ).toEqual([true, true, true, false, false]);
+  const counted = await countOf(renter);
+  expect(mutedUntil(counted)).toBe(counted.since + per);
+  expect(await maySend(renter, booking, { counted })).toBe(false);
   expect(await maySend(host, booking)).toBe(true);
+
+  await setCount(most, per + SECOND);
+  expect(await maySend(renter, booking, { counted })).toBe(true);
+  expect(await maySend(renter, booking)).toBe(true);
+  expect(await countOf(renter)).toMatchObject({ count: 2 });
+  expect(mutedUntil(await countOf(renter))).toBe(0);
+});
+
+test('abuse is stored as written, and masked wherever it is quoted', async () => {
+  const { renter, booking } = await world.trip('confirmed');
+  const [text, shown] = ['Ouvre, connard ! 4821', 'Ouvre, ******* ! 4821'];
+  await world.message(renter, booking, text);
+  expect(await world.all('messages')).toMatchObject([{ text }]);
+  expect((await threadOf(booking)).last.text).toBe(shown);
+  expect(await messageNotices()).toMatchObject([{ facts: { note: shown } }]);
+  expect((await world.observe()).pushes.at(-1).body).toBe(shown);
 });
 
 test('with message pushes off, the inbox is still told', async () => {

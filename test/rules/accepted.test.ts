@@ -98,6 +98,7 @@ test('a draft that the rules accept is refused by publishing, or gives a sound c
     accessMethod: 'lockbox',
     photoUrls,
   };
+  await updateDoc(doc(as('owner'), 'users/owner'), { draftId: usual.id });
   async function tryDraft({ changes, missing }) {
     const draft = omit({ ...usual, ...Object.fromEntries(changes) }, [missing]);
     if (

@@ -3,12 +3,13 @@ import { intersection } from 'es-toolkit';
 import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { policy } from '@domain/policy';
 import { reviewRoles } from '@domain/reviews';
-import { HOUR, MINUTE } from '@domain/time';
+import { MINUTE } from '@domain/time';
+import { writeListing } from '@/services/listings.service';
 import { isAllowed } from '../support/client';
 import { testRules, tripOf, written } from '../support/rules';
 import { kinds, members } from './collections';
 
-const { store, change, as } = testRules();
+const { world, store, change, as, put } = testRules();
 
 const statuses = [
   'requested',
@@ -23,7 +24,7 @@ const statuses = [
 const mayGet = (kind, ...path) => isAllowed(getDoc(doc(as(kind), ...path)));
 function mayWrite(kind, name, fields) {
   const record = { ...written[name](kind), id: randomUUID(), ...fields };
-  return isAllowed(setDoc(doc(as(kind), name, record.id), record));
+  return isAllowed(put(kind, name, record));
 }
 
 async function those(values, holds) {
@@ -73,7 +74,6 @@ test.each([
   ['other', { blockedIds: ['owner'] }, ['confirmed', 'active']],
   ['owner', { blockedIds: ['other'] }, ['confirmed', 'active']],
   ['other', { suspended: true }, ['confirmed', 'active']],
-  ['other', { mutedUntil: Date.now() + HOUR }, []],
 ])(
   'when a host may send a message, case %#',
   async (userId, fields, expected) => {
@@ -127,6 +127,31 @@ test('a draft cannot take the id of another host’s car or draft', async () => 
   expect(await mayWrite('owner', 'listings', { id: 'car' })).toBe(false);
   expect(await mayWrite('other', 'listings', { id: 'car' })).toBe(true);
   expect(await mayWrite('owner', 'listings', { id: 'car' })).toBe(false);
+});
+
+test('a host has one draft at a time', async () => {
+  const db = as('owner');
+  const draft = id => ({ ...written.listings('owner'), id });
+  const saves = (id, lastId) =>
+    isAllowed(writeListing({ db }, draft(id), lastId));
+  await change('users', 'owner', { draftId: 'gone' });
+  expect(await saves('first', 'gone')).toBe(true);
+  expect(await saves('second', 'second')).toBe(false);
+  expect(await saves('second', null)).toBe(false);
+  expect(await saves('second', 'first')).toBe(true);
+  const drafts = await world.all('listings');
+  expect(drafts.filter(each => each.hostId === 'owner')).toEqual([
+    draft('second'),
+  ]);
+});
+
+test('a message needs a step of the count to itself', async () => {
+  const db = as('owner');
+  const message = id => ({ ...written.messages('owner'), id });
+  await put('owner', 'messages', message('counted'));
+  expect(
+    await isAllowed(setDoc(doc(db, 'messages/free'), message('free'))),
+  ).toBe(false);
 });
 
 test('only its parties and support can tell that a trip has no claim', async () => {

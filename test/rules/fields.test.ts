@@ -1,11 +1,5 @@
 import { omit, range } from 'es-toolkit';
-import {
-  deleteField,
-  doc,
-  setDoc,
-  Timestamp,
-  updateDoc,
-} from 'firebase/firestore';
+import { deleteField, doc, Timestamp, updateDoc } from 'firebase/firestore';
 import { limits } from '@domain/limits';
 import { angles } from '@domain/records/trips';
 import { MOST_STARS } from '@domain/reviews';
@@ -13,7 +7,7 @@ import { MOST_WEEKLY_USES } from '@domain/schemas/listing';
 import { isAllowed } from '../support/client';
 import { testRules, written } from '../support/rules';
 
-const { world, store, as } = testRules();
+const { world, store, as, put } = testRules();
 
 const text = length => 'é'.repeat(length);
 const ids = count => range(count).map(index => `id${index}`);
@@ -23,9 +17,12 @@ const uses = count =>
 
 /** Leaves nothing behind, so that each try is a create. */
 async function mayCreate(name, record, id = written[name]('owner').id) {
-  const allowed = await isAllowed(setDoc(doc(as('owner'), name, id), record));
+  const allowed = await isAllowed(put('owner', name, record, id));
   if (allowed) {
-    await world.db.transact(async tx => tx.delete(name, id));
+    await world.db.transact(async tx => {
+      tx.delete(name, id);
+      tx.delete('messageCounts', 'owner');
+    });
   }
   return allowed;
 }
@@ -83,7 +80,9 @@ describe.each(Object.keys(written))('a new document of %s', name => {
   });
 
   test('cannot name someone or something else, or have an odd id', async () => {
-    const references = Object.keys(record).filter(key => /^id$|Id$/.test(key));
+    const references = Object.keys(record).filter(key =>
+      /^id$|(?<!message)Id$/.test(key),
+    );
     const changes = references.flatMap(field =>
       ['stranger', `${record[field]}/`, `/${record[field]}`].map(value => ({
         [field]: value,
@@ -94,9 +93,9 @@ describe.each(Object.keys(written))('a new document of %s', name => {
   });
 });
 
-test('no field of a user but the three of their own can be changed or removed', async () => {
+test('no field of a user but the four of their own can be changed or removed', async () => {
   const user = await world.db.need('users', 'owner');
-  const { locale, noticeSettings, blockedIds, ...serverOnly } = user;
+  const { locale, noticeSettings, blockedIds, draftId, ...serverOnly } = user;
   const tempting = {
     id: 'support',
     email: 'other@example.com',
@@ -111,7 +110,6 @@ test('no field of a user but the three of their own can be changed or removed', 
     payoutAccountId: 'account',
     payoutStatus: 'active',
     unpaidClaimIds: ['claim'],
-    mutedUntil: -1,
     termsAcceptedAt: 1,
     createdAt: 1,
   };
@@ -126,6 +124,7 @@ test('no field of a user but the three of their own can be changed or removed', 
       { 'noticeSettings.extra': true },
       { 'noticeSettings.pushTrips': deleteField() },
       { extra: 1 },
+      ...[1, 'a/b', huge, [draftId]].map(bad => ({ draftId: bad })),
       ...[[1], [null], ['a b'], ['a/b'], ['']].map(bad => ({
         blockedIds: bad,
       })),
@@ -203,7 +202,7 @@ test.each([
 test('the fullest listing stays within what a rule may evaluate', async () => {
   await store('vehicles', { id: 'full', hostId: 'owner' });
   const save = () =>
-    setDoc(doc(as('owner'), 'listings', 'full'), {
+    put('owner', 'listings', {
       ...written.listings('owner'),
       id: 'full',
       photoUrls: ids(limits.listingPhotos),

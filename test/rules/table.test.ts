@@ -7,7 +7,6 @@ import {
   getDoc,
   getDocs,
   query,
-  setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore';
@@ -16,7 +15,7 @@ import { isAllowed } from '../support/client';
 import { owners, testRules } from '../support/rules';
 import { collections, kinds } from './collections';
 
-const { world, store, as } = testRules();
+const { world, store, as, put } = testRules();
 
 function collectionsOfRecords() {
   const file = 'domain/records/index.ts';
@@ -58,7 +57,7 @@ describe.each(Object.entries(collections))('%s', (name, row) => {
           ...(atDesk && /support/i.test(kind) ? [where(...atDesk(kind))] : []),
         ),
       ),
-    create: kind => setDoc(at(kind), recordFor(kind)),
+    create: kind => put(kind, name, recordFor(kind)),
     update: kind => updateDoc(at(kind), change),
     delete: kind => deleteDoc(at(kind)),
   };

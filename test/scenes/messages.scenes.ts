@@ -1,3 +1,4 @@
+import { rates } from '@domain/limits';
 import { paths } from '@domain/paths';
 import { DAY, MINUTE } from '@domain/time';
 import { sees, setPhone, tap } from '../support/journey';
@@ -66,9 +67,13 @@ scene('threads', async ({ world, open, show }) => {
 
   await tap(page, 'Back');
   await tap(page, /Maximiliana/);
-  await change(world, 'users', renter.id, {
-    mutedUntil: world.now() + 4 * MINUTE,
-  });
+  await world.db.transact(async tx =>
+    tx.set('messageCounts', {
+      id: renter.id,
+      count: rates.message.most,
+      since: world.now() - MINUTE,
+    }),
+  );
   await sees(page, 'You can send more in');
   await show(page, 'messages-muted');
   await change(world, 'users', renter.id, { blockedIds: [other.id] });

@@ -92,10 +92,12 @@ export async function read(turn, collection, id) {
 }
 
 /** Writes these fields as the app does, through the rules, and fires any trigger. */
-export const write = (turn, collection, fields) =>
+export const write = (turn, collection, fields, service?) =>
   underRules(turn, 'write', collection, fields.id, async reference => {
     const { soak, step } = turn;
-    await setDoc(reference, fields, { merge: true });
+    await (service
+      ? service({ db: reference.firestore }, fields)
+      : setDoc(reference, fields, { merge: true }));
     soak.records.put(collection, await soak.db.need(collection, fields.id));
     if (triggers[collection]) {
       soak.meanwhile(trigger(soak, step, collection, fields.id));

@@ -3,6 +3,7 @@ import { vehicleTypes } from '@domain/records/cars';
 import { truck } from '@dev/world/cars';
 import { addPerson } from '@dev/world/people';
 import { storePhoto } from '@server/photos/photoStore';
+import { writeListing } from '@/services/listings.service';
 import { call, write } from './calls';
 
 export const castSizes = { renter: 16, host: 5, agent: 2 };
@@ -62,7 +63,7 @@ export async function photos(
 export async function publish(turn, id, hostId) {
   const { luck, records, newId } = turn.soak;
   const { lat, lng, currency } = luck.pick(places);
-  await write(turn, 'listings', {
+  const draft = {
     ...truck,
     id,
     hostId,
@@ -78,7 +79,16 @@ export async function publish(turn, id, hostId) {
     deliveryFee: luck.whole(1, 2500),
     accessMethod: luck.chance(0.65) ? 'connected' : 'lockbox',
     turnaroundMinutes: luck.pick([0, 0, 30]),
-  });
+  };
+  await write(turn, 'listings', draft, async app =>
+    writeListing(
+      app,
+      draft,
+      (
+        await turn.soak.db.get('users', hostId)
+      )?.draftId,
+    ),
+  );
   const isPaired = records.get('vehicleSecrets', id)?.accessDeviceId;
   const code = newId('device').replace(/\D/g, '').padStart(6, '0');
   return call(turn, 'listing.publish', {

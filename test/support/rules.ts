@@ -1,5 +1,11 @@
 import { range } from 'es-toolkit';
-import { serverTimestamp } from 'firebase/firestore';
+import {
+  doc,
+  increment,
+  serverTimestamp,
+  updateDoc,
+  writeBatch,
+} from 'firebase/firestore';
 import { reviewRoles } from '@domain/reviews';
 import { truck } from '@dev/world/cars';
 import { connectClients } from './client';
@@ -40,6 +46,7 @@ export const written = {
     text: 'Hello',
     sentAt: serverTimestamp(),
   }),
+  messageCounts: id => ({ id, count: 1, messageId: 'message' }),
   reviews: id => ({
     ...reviewRoles(tripOf(id, 'completed'), 'renter'),
     stars: 5,
@@ -81,10 +88,20 @@ export function testRules() {
     world.reset = (await empty.save()).restore;
   });
   afterAll(() => clients.close());
-  return {
-    world,
-    store,
-    change,
-    as: kind => clients.as(kind === 'signedOut' ? null : kind),
-  };
+  const as = kind => clients.as(kind === 'signedOut' ? null : kind);
+
+  /** Sets a document, with what the rules ask of its writer besides. */
+  async function put(kind, name, record, id = record.id) {
+    const batch = writeBatch(as(kind)).set(doc(as(kind), name, id), record);
+    if (name === 'listings' && kind in people) {
+      await change('users', kind, { draftId: null });
+      await updateDoc(doc(as(kind), 'users', kind), { draftId: id });
+    } else if (name === 'messages') {
+      const step = { id: kind, messageId: id, count: increment(1) };
+      batch.set(doc(as(kind), 'messageCounts', kind), step, { merge: true });
+    }
+    await batch.commit();
+  }
+
+  return { world, store, change, as, put };
 }

@@ -20,11 +20,11 @@ export function createUser(
     payoutAccountId: null,
     payoutStatus: 'none',
     unpaidClaimIds: [],
-    mutedUntil: 0,
     termsAcceptedAt: null,
     locale,
     noticeSettings: { pushTrips: true, pushMessages: true, mailUrgent: true },
     blockedIds: [],
+    draftId: null,
   });
   work.set('profiles', {
     ...shared,

@@ -35,7 +35,7 @@ async function closeAccount(work: Work, call: UserCall) {
   });
   work.delete('users', id);
   work.delete('favourites', id);
-  work.delete('sendingLogs', id);
+  work.delete('messageCounts', id);
   if (email) {
     work.delete('signInCodes', codeId(call, 'signIn', email));
   }

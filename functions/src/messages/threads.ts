@@ -1,17 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { carName } from '@domain/format';
-import { rates } from '@domain/limits';
 import { paths } from '@domain/paths';
 import type { Message } from '@domain/records/messages';
 import type { Booking } from '@domain/records/trips';
-import {
-  muteAfter,
-  otherParty,
-  preview,
-  sideOf,
-  withMessage,
-  withStamp,
-} from '@domain/threads';
+import { otherParty, preview, sideOf, withMessage } from '@domain/threads';
 import type { Run, Work } from '../core/run';
 import { tell } from '../notices/tell';
 
@@ -43,7 +35,8 @@ export async function openThread(
   });
 }
 
-async function keepThread(work: Work, message: Message) {
+/** A repeat writes nothing, so it does not contend with the next message. */
+export async function takeInMessage(work: Work, message: Message) {
   const before = await work.get('threads', message.bookingId);
   if (!before) {
     return;
@@ -70,30 +63,6 @@ async function keepThread(work: Work, message: Message) {
     paths.thread(thread.id),
   );
   work.update('threads', thread.id, { [reader]: { ...side, noticeId } });
-}
-
-async function keepRate(work: Work, message: Message) {
-  const id = message.senderId;
-  const [sender, log] = await Promise.all([
-    work.get('users', id),
-    work.get('sendingLogs', id),
-  ]);
-  const recent = withStamp(log?.recent ?? [], message, rates.message.most);
-  if (!sender || isEqual(recent, log?.recent)) {
-    return;
-  }
-  work.set('sendingLogs', { id, recent });
-  // Worked out from `sentAt`, because the rules compare it with that same clock.
-  const mutedUntil = muteAfter(recent);
-  if (mutedUntil > sender.mutedUntil) {
-    work.update('users', id, { mutedUntil });
-  }
-}
-
-/** A repeat writes nothing, so it does not contend with the next message. */
-export async function takeInMessage(work: Work, message: Message) {
-  await keepThread(work, message);
-  await keepRate(work, message);
 }
 
 export const followMessage = (run: Run, id: string) =>

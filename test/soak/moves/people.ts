@@ -2,6 +2,7 @@ import { serverTimestamp } from 'firebase/firestore';
 import { reviewRoles } from '@domain/reviews';
 import { DAY } from '@domain/time';
 import { tokenise } from '@dev/standIns/cardTokens';
+import { sendMessage } from '@/services/messages.service';
 import { write } from '../calls';
 import { castSizes, join, photos } from '../cast';
 import {
@@ -94,13 +95,22 @@ export const peopleMoves = {
   'write a message': {
     ...onTrip(4, parties, isRecent),
     play: (trip, turn) =>
-      write(turn, 'messages', {
-        id: turn.soak.newId('message'),
-        bookingId: trip.id,
-        senderId: turn.actor,
-        text: 'On my way.',
-        sentAt: serverTimestamp(),
-      }),
+      write(
+        turn,
+        'messages',
+        {
+          id: turn.soak.newId('message'),
+          bookingId: trip.id,
+          senderId: turn.actor,
+          text: 'On my way.',
+        },
+        async (app, message) =>
+          sendMessage(
+            app,
+            message,
+            await turn.soak.db.get('messageCounts', turn.actor),
+          ),
+      ),
   },
   'thread.read': onThread(
     2,

@@ -16,7 +16,7 @@ import { perform } from '@/store/outside';
 
 /** Publishes a checked listing, or shows it as renters would see it. */
 export function usePublish(id: string, published: Vehicle | null) {
-  const hostId = useMe().id;
+  const { id: hostId, draftId } = useMe();
   const backend = useBackend();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function usePublish(id: string, published: Vehicle | null) {
     const blocks = extras.blocks.filter(
       plan => spanOfPlan(plan, zone).end > now + MINUTE,
     );
-    await writeListing(backend, { ...withRoutine(terms), id, hostId });
+    await writeListing(backend, { ...withRoutine(terms), id, hostId }, draftId);
     // Each try is a new request, because the listing may differ from the last.
     await dispatch(
       perform('listing.publish', { ...extras, vehicleId: id, blocks }),

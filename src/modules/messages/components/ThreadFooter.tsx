@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Booking } from '@domain/records/trips';
-import { whySilenced } from '@domain/threads';
+import { mutedUntil, whySilenced } from '@domain/threads';
 import { SECOND } from '@domain/time';
 import { Callout } from '@/components/Callout/Callout';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
 import { usePerson } from '@/hooks/usePerson';
+import { useMessageCount } from '../hooks/useMessageCount';
 import { Composer } from './Composer';
 
 type Props = { booking: Booking; otherId: string; onSend(text: string): void };
@@ -18,14 +19,12 @@ export function ThreadFooter({ booking, otherId, onSend }: Props) {
   const format = useFormat();
   const navigation = useNavigation();
   const me = useMe();
-  const now = useNow(5 * SECOND);
+  const wait = mutedUntil(useMessageCount()) - useNow(5 * SECOND);
   const { profile, name } = usePerson(otherId, { keep: true });
-  const why = whySilenced(
-    booking,
-    me,
-    { id: otherId, deleted: !!profile?.deleted },
-    now,
-  );
+  const why = whySilenced(booking, me, {
+    id: otherId,
+    deleted: !!profile?.deleted,
+  });
   switch (why) {
     case 'deleted':
       return (
@@ -56,20 +55,16 @@ export function ThreadFooter({ booking, otherId, onSend }: Props) {
     default:
       return (
         <>
-          {why === 'muted' && (
+          {wait > 0 && (
             <Callout
               tone="waiting"
               icon="hourglass-outline"
               text={t('thread.muted', {
-                wait: format.duration(me.mutedUntil - now),
+                wait: format.duration(wait),
               })}
             />
           )}
-          <Composer
-            bookingId={booking.id}
-            paused={why === 'muted'}
-            onSend={onSend}
-          />
+          <Composer bookingId={booking.id} paused={wait > 0} onSend={onSend} />
         </>
       );
   }

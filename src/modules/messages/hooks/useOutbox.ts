@@ -6,7 +6,8 @@ import { useDraft } from '@/hooks/useDraft';
 import { useMe } from '@/hooks/useMe';
 import { useTask } from '@/hooks/useTask';
 import { useBackend } from '@/providers/outside';
-import { writeOnce } from '@/services/evidence.service';
+import { sendMessage } from '@/services/messages.service';
+import { useMessageCount } from './useMessageCount';
 
 export type Unsent = Pick<Message, 'id' | 'text'> & { accepted?: true };
 type Progress = 'sending' | 'failed' | 'refused';
@@ -22,6 +23,7 @@ export type Outbox = ReturnType<typeof useOutbox>;
 export function useOutbox(bookingId: string, arrived: Message[]) {
   const backend = useBackend();
   const senderId = useMe().id;
+  const counted = useMessageCount();
   const [kept, setUnsent] = useUnsent(bookingId);
   const [progress, setProgress] = useState<Record<string, Progress>>({});
   // One accepted just now holds its place until the live thread shows it.
@@ -38,7 +40,7 @@ export function useOutbox(bookingId: string, arrived: Message[]) {
     }
   }, [kept, unsent, setUnsent]);
   const write = useTask(({ id, text }: Unsent) =>
-    writeOnce(backend, 'messages', { id, text, bookingId, senderId }),
+    sendMessage(backend, { id, text, bookingId, senderId }, counted),
   );
 
   const discard = ({ id }: Unsent) =>
