@@ -1,3 +1,4 @@
+import { knownZone } from './knownZone';
 import { languages, type Language } from './records/people';
 import { HOUR, MINUTE } from './time';
 import { fromWallTime, toWallTime, zoneOffset } from './zones';
@@ -36,7 +37,7 @@ export type TimeStyle = keyof typeof timeStyles;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
-function newFormat(locale: string, timeZone: string, style: TimeStyle) {
+function newFormat(locale: string, zone: string, style: TimeStyle) {
   const options: Intl.DateTimeFormatOptions = timeStyles[style];
   // A 24-hour clock pads its hour, so that 09:00 is not taken for the evening.
   const isPadded =
@@ -47,7 +48,7 @@ function newFormat(locale: string, timeZone: string, style: TimeStyle) {
   return new Intl.DateTimeFormat(locale, {
     ...options,
     ...(isPadded && { hour: '2-digit' }),
-    timeZone,
+    timeZone: knownZone(zone),
   });
 }
 

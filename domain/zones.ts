@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { memoize } from 'es-toolkit';
+import { knownZone } from './knownZone';
 import { DAY, MINUTE, SECOND, type Span } from './time';
 
 dayjs.extend(utc);
@@ -14,9 +15,9 @@ export type WallTime = { day: Day; minute: number };
 // dayjs's timezone plugin parses a locale string that Hermes rejects, so
 // offsets come from Intl's numeric fields instead.
 const clockOf = memoize(
-  (timeZone: string) =>
+  (zone: string) =>
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: knownZone(zone),
       hour12: false,
       year: 'numeric',
       month: 'numeric',
