@@ -71,7 +71,7 @@ export function Checkbox({ label, ...state }: State & { label: string }) {
           size={24}
           colour={state.value ? 'brandText' : 'muted'}
         />
-        <Text grow>{label}</Text>
+        <Text>{label}</Text>
       </Row>
     </Tappable>
   );
