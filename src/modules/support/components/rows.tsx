@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { compact } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import { carName } from '@domain/format';
 import { NO_TRIP_AHEAD } from '@domain/licence';
 import type { Claim } from '@domain/records/claims';
