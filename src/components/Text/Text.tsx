@@ -28,6 +28,10 @@ export function Text({
     <NativeText
       // Headlines are large already, and would otherwise break mid-word.
       maxFontSizeMultiplier={typeScale[variant].fontSize > 20 ? 1.3 : 2}
+      // On a phone only a View reads aria-live.
+      accessibilityLiveRegion={
+        rest['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       style={[
         styles.text,
         typeScale[variant],
