@@ -9,13 +9,6 @@ import { limits } from '../limits';
 import { addDays, type Day } from '../zones';
 import { inoffensive, wordsField } from './fields';
 
-// Joi's own case rules follow the phone's language, and Turkish has two i's.
-export const emailField = Joi.string()
-  .trim()
-  .max(254)
-  .email({ tlds: false, allowUnicode: false })
-  .custom((email: string) => email.toLowerCase());
-
 export const localeField = Joi.string().pattern(/^(en|fr)(-[A-Z]{2})?$/);
 
 export const nameField = inoffensive(wordsField.max(limits.name));

@@ -21,6 +21,13 @@ export const wordsField = Joi.string()
 export const lineField = Joi.string().trim().max(limits.line);
 export const noteField = Joi.string().trim().max(limits.note);
 
+// Joi's own case rules follow the phone's language, and Turkish has two i's.
+export const emailField = Joi.string()
+  .trim()
+  .max(254)
+  .email({ tlds: false, allowUnicode: false })
+  .custom((email: string) => email.toLowerCase());
+
 /** For text that another user will read. Its error names the word at fault. */
 export const inoffensive = (field: Joi.StringSchema) =>
   field.replace(REVERSER, '').custom((text: string, helpers) => {

@@ -3,13 +3,12 @@ import type { AccountCalls } from '@domain/api/account';
 import { identityProviders } from '@domain/records/account';
 import {
   detailsFields,
-  emailField,
   licenceFields,
   localeField,
   nameField,
   termsField,
 } from '@domain/schemas/account';
-import { idField, lineField } from '@domain/schemas/fields';
+import { emailField, idField, lineField } from '@domain/schemas/fields';
 import { codeRules } from '@domain/signIn';
 import type { Actions } from '../core/action';
 import { sendCode } from './codes';

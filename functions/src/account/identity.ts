@@ -3,7 +3,7 @@ import { errors, jwtVerify, type JWTPayload } from 'jose';
 import type { PlatformProof } from '@domain/api/account';
 import type { IdentityProvider } from '@domain/records/account';
 import { Refused } from '@domain/refusal';
-import { emailField } from '@domain/schemas/account';
+import { emailField } from '@domain/schemas/fields';
 import { refuseIf } from '../core/action';
 import type { Server } from '../core/server';
 import type { SettingName } from '../core/settings';

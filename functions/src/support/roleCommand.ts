@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { userWithEmail } from '@domain/queries/account';
-import { emailField } from '@domain/schemas/account';
+import { emailField } from '@domain/schemas/fields';
 import { openDatabase } from '../core/database';
 
 const USAGE = 'Usage: npm run support -- grant|revoke EMAIL --project ID';

@@ -7,7 +7,7 @@ import {
   View,
   type ScrollView,
 } from 'react-native';
-import { emailField } from '@domain/schemas/account';
+import { emailField } from '@domain/schemas/fields';
 import { Button } from '@/components/Button/Button';
 import { RefusalCallout } from '@/components/Callout/Callout';
 import { FormTextField } from '@/components/Field/TextField';
