@@ -5,9 +5,8 @@ import { noticeRows, wordNotice } from '@domain/notices';
 import type { NoticeRow } from '@domain/notices/row';
 import type { Notice } from '@domain/records/messages';
 import { Age } from '@/components/Age/Age';
-import { Tappable } from '@/components/Button/Tappable';
 import { IconCircle, type IconName } from '@/components/Icon/Icon';
-import { Column, Row } from '@/components/Layout/Layout';
+import { Row } from '@/components/Layout/Layout';
 import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useBackend } from '@/providers/outside';
@@ -15,6 +14,7 @@ import { markNoticesRead } from '@/services/notices.service';
 import { fonts, radius } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { themedStyles } from '@/theme/theme';
+import { NewsRow } from './NewsRow';
 
 const looks: Record<NoticeRow['topic'], { name: IconName; tone: Tone }> = {
   trip: { name: 'car-sport-outline', tone: 'brand' },
@@ -36,37 +36,32 @@ export function NoticeItem({ notice }: { notice: Notice }) {
     linkTo(`/${notice.path}`);
   }
   return (
-    <Tappable onPress={open}>
-      <Row gap={12} align="flex-start" style={styles.row}>
-        <IconCircle {...looks[noticeRows[notice.kind].topic]} />
-        <Column gap={2} grow>
-          <Row align="baseline">
-            <Text grow style={notice.read ? styles.read : styles.unread}>
-              {title}
-            </Text>
-            <Age at={notice.createdAt} />
-          </Row>
-          <Row align="flex-start">
-            <Text colour={notice.read ? 'muted' : 'text'} grow>
-              {body}
-            </Text>
-            {!notice.read && (
-              <View
-                accessible
-                role="img"
-                aria-label={t('inbox.unread')}
-                style={styles.dot}
-              />
-            )}
-          </Row>
-        </Column>
+    <NewsRow
+      picture={<IconCircle {...looks[noticeRows[notice.kind].topic]} />}
+      summary={
+        <Text colour={notice.read ? 'muted' : 'text'} grow>
+          {body}
+        </Text>
+      }
+      unread={
+        !notice.read && {
+          label: t('inbox.unread'),
+          mark: <View style={styles.dot} />,
+        }
+      }
+      onPress={open}
+    >
+      <Row align="baseline">
+        <Text grow style={notice.read ? styles.read : styles.unread}>
+          {title}
+        </Text>
+        <Age at={notice.createdAt} />
       </Row>
-    </Tappable>
+    </NewsRow>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  row: { paddingVertical: 14 },
   read: { fontFamily: fonts.medium },
   unread: { fontFamily: fonts.bold },
   dot: {

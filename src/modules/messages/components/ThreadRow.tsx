@@ -5,8 +5,7 @@ import type { Thread } from '@domain/records/messages';
 import { otherParty, sideOf } from '@domain/threads';
 import { Age } from '@/components/Age/Age';
 import { CountBadge, shortCount } from '@/components/Badge/CountBadge';
-import { Tappable } from '@/components/Button/Tappable';
-import { Column, Row } from '@/components/Layout/Layout';
+import { Row } from '@/components/Layout/Layout';
 import { Avatar } from '@/components/Person/Avatar';
 import { PublicPhoto } from '@/components/Photo/Photo';
 import { Text } from '@/components/Text/Text';
@@ -15,6 +14,7 @@ import { useMe } from '@/hooks/useMe';
 import { usePerson } from '@/hooks/usePerson';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
+import { NewsRow } from './NewsRow';
 import { useUnsent } from '../hooks/useOutbox';
 
 function LastWords({ thread, unread }: { thread: Thread; unread: boolean }) {
@@ -59,47 +59,40 @@ export function ThreadRow({ thread, keep }: Props) {
   });
   const count = thread[side].unread.length;
   return (
-    <Tappable
-      onPress={() => navigation.navigate('Thread', { bookingId: thread.id })}
-    >
-      <Row gap={16} style={styles.row}>
-        <View>
+    <NewsRow
+      picture={
+        <View style={styles.picture}>
           <PublicPhoto photoUrl={thread.photoUrl} style={styles.car} />
           <View style={styles.person}>
             <Avatar person={profile} size={28} />
           </View>
         </View>
-        <Column gap={1} grow>
-          <Row>
-            <Text variant="heading" numberOfLines={1} grow>
-              {name}
-            </Text>
-            {thread.last && <Age at={thread.last.sentAt} />}
-          </Row>
-          <Text variant="meta" colour="muted" numberOfLines={1}>
-            {thread.carName} ·{' '}
-            {format.time(thread.start, thread.timezone, 'shortDate')}
-          </Text>
-          <Row>
-            <LastWords thread={thread} unread={count > 0} />
-            {count > 0 && (
-              <View
-                accessible
-                role="img"
-                aria-label={t('unread', { count, shown: shortCount(count) })}
-              >
-                <CountBadge count={count} />
-              </View>
-            )}
-          </Row>
-        </Column>
+      }
+      summary={<LastWords thread={thread} unread={count > 0} />}
+      unread={
+        count > 0 && {
+          label: t('unread', { count, shown: shortCount(count) }),
+          mark: <CountBadge count={count} />,
+        }
+      }
+      onPress={() => navigation.navigate('Thread', { bookingId: thread.id })}
+    >
+      <Row>
+        <Text variant="heading" numberOfLines={1} grow>
+          {name}
+        </Text>
+        {thread.last && <Age at={thread.last.sentAt} />}
       </Row>
-    </Tappable>
+      <Text variant="meta" colour="muted" numberOfLines={1}>
+        {thread.carName} ·{' '}
+        {format.time(thread.start, thread.timezone, 'shortDate')}
+      </Text>
+    </NewsRow>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  row: { paddingVertical: 14 },
+  picture: { marginRight: 4 },
   car: { width: 64, height: 54, borderRadius: radius.field },
   person: {
     position: 'absolute',
