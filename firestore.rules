@@ -291,7 +291,8 @@ service cloud.firestore {
       }
       allow get: if isAbsent();
       allow read: if (resource.data.visibility == 'public' && isMember())
-        || isUser(resource.data.authorId) || isSupport();
+        || isUser(resource.data.authorId)
+        || (isSupport() && resource.data.subjectId != request.auth.uid);
       allow create: if isUser(incoming().authorId) && !me().suspended
         && hasExactly(incoming(), [
           'id', 'bookingId', 'authorId', 'side', 'targetId', 'subjectId',

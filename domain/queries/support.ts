@@ -116,6 +116,20 @@ export const allClaimsOfTrip = (bookingId: string) =>
 export const allReviewsOfTrip = (bookingId: string) =>
   query('reviews', { where: [['bookingId', '==', bookingId]], limit: 2 });
 
+/** An agent must not see a review of themselves while it is sealed. */
+export const deskReviewsOfTrip = (
+  bookingId: string,
+  limit: number,
+  agentId: string,
+) =>
+  query('reviews', {
+    where: [
+      ['bookingId', '==', bookingId],
+      ['subjectId', '!=', agentId],
+    ],
+    limit,
+  });
+
 export const latestLog = (limit: number, agentId: string) =>
   query('deskLog', {
     where: [shownTo(agentId)],

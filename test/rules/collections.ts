@@ -109,6 +109,7 @@ export const collections = {
     ...by('authorId'),
     ...read(owner, support),
     record: written.reviews,
+    atDesk: agentId => ['subjectId', '!=', agentId],
     create: ['owner'],
   },
   notices: {

@@ -113,10 +113,16 @@ test('nobody reviews a deleted user, whose name could not be masked', async () =
 });
 
 test.each([
-  ['public', intersection(kinds, members)],
-  ['hidden', ['owner', 'support']],
-])('who reads a %s review', async (visibility, expected) => {
-  await store('reviews', { id: 'review', authorId: 'owner', visibility });
+  ['public', 'other', intersection(kinds, members)],
+  ['hidden', 'other', ['owner', 'support']],
+  ['sealed', 'support', ['owner']],
+])('who reads a %s review of %s', async (visibility, subjectId, expected) => {
+  await store('reviews', {
+    id: 'review',
+    authorId: 'owner',
+    subjectId,
+    visibility,
+  });
   expect(await those(kinds, kind => mayGet(kind, 'reviews', 'review'))).toEqual(
     expected,
   );

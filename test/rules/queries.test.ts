@@ -93,7 +93,7 @@ const appQueries = [
     [
       [trip, 9, 'support'],
       'allClaimsOfTrip',
-      'allReviewsOfTrip',
+      'deskReviewsOfTrip',
       'deskCasesOfTrip',
       'eventsOfTrip',
       'latestMessages',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { carName } from '@domain/format';
 import {
   allClaimsOfTrip,
-  allReviewsOfTrip,
+  deskReviewsOfTrip,
   deskCasesOfTrip,
 } from '@domain/queries/support';
 import { TripStatusBadge } from '@/components/Badge/TripStatusBadge';
@@ -55,7 +55,7 @@ export function DeskTripScreen({ route }: ScreenProps<'DeskTrip'>) {
             <RecordGroup
               title={t('trip.reviews')}
               of={bookingId}
-              queryOf={allReviewsOfTrip}
+              queryOf={deskReviewsOfTrip}
               row={ModeratedReview}
             />
             <TripFile booking={booking} />
