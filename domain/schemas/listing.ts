@@ -63,7 +63,8 @@ export const listingFields = {
   model: inoffensive(name),
   year: whole(1900, 2100),
   type: Joi.valid(...vehicleTypes),
-  plate: sharedLineField.max(15).uppercase(),
+  // Joi's own `uppercase` would dot the I on a Turkish phone.
+  plate: sharedLineField.max(15).custom((plate: string) => plate.toUpperCase()),
   seats: whole(1, MOST_SEATS),
   fuel: Joi.valid(...fuels),
   transmission: Joi.valid(...transmissions),

@@ -11,6 +11,7 @@ import {
 } from '@domain/listing/form';
 import { publicCar } from '@domain/listing/publicCar';
 import { quoteTrip } from '@domain/pricing';
+import { listingFields } from '@domain/schemas/listing';
 import { listingFormSchema } from '@domain/schemas/listingForm';
 import { DAY, QUARTER_HOUR } from '@domain/time';
 
@@ -187,4 +188,13 @@ test('a car is found by name or plate, however they are spelt', () => {
     ['', ' CITROEN ', 'ec4 citro', 'ab 123 cd', 'ab123'].map(finds),
   ).not.toContain(false);
   expect(finds('citroen c3')).toBe(false);
+});
+
+test('a plate is the same on a Turkish phone', () => {
+  const turkish = jest
+    .spyOn(String.prototype, 'toLocaleUpperCase')
+    .mockReturnValue('Mİ 12');
+  const { value } = listingFields.plate.validate('mi 12');
+  turkish.mockRestore();
+  expect(value).toBe('MI 12');
 });
