@@ -152,3 +152,35 @@ test.each(
   expect(arranged.changes()).toEqual([`rateCounts/${id}`]);
   expect(await outcomeOf(callAfter(most, per))).toBe('accepted');
 });
+
+const inField = field => words => ({ [field]: words });
+
+test.each([
+  ['account.changeDetails', 'displayName'],
+  ...[
+    'trip.decline',
+    'trip.cancelAsHost',
+    'claim.file',
+    'claim.contest',
+    'damage.mark',
+  ].map(action => [action, 'note']),
+  ['desk.suspendUser', 'reason'],
+  [
+    'trip.book',
+    'delivery.address',
+    address => ({ delivery: { address, lat: 37.79, lng: -122.39 } }),
+  ],
+  ...['make', 'model', 'description', 'address', 'plate', 'lockboxCode'].map(
+    field => ['listing.publish', field, inDraft(inField(field))],
+  ),
+  [
+    'listing.publish',
+    'houseRules.0',
+    inDraft(rule => ({ houseRules: [rule] })),
+  ],
+])('%s refuses abuse in %s', async (action, field, worded = inField(field)) => {
+  const call = await arrange(action);
+  await expect(call(await worded('Ta gueule'))).rejects.toMatchObject({
+    refusal: { code: 'invalidInput', facts: { field } },
+  });
+});

@@ -9,6 +9,10 @@ const change = (world, ...update) =>
 
 scene('threads', async ({ world, open, show }) => {
   const renter = await world.person();
+  // On the emulator, a busy listener can miss that its document was created.
+  await world.db.transact(async tx =>
+    tx.set('messageCounts', { id: renter.id, count: 1 }),
+  );
   const page = await open(renter, 'messages');
   await sees(page, 'No conversations yet');
   await show(page, 'messages-empty');
@@ -67,13 +71,10 @@ scene('threads', async ({ world, open, show }) => {
 
   await tap(page, 'Back');
   await tap(page, /Maximiliana/);
-  await world.db.transact(async tx =>
-    tx.set('messageCounts', {
-      id: renter.id,
-      count: rates.message.most,
-      since: world.now() - MINUTE,
-    }),
-  );
+  await change(world, 'messageCounts', renter.id, {
+    count: rates.message.most,
+    since: world.now() - MINUTE,
+  });
   await sees(page, 'You can send more in');
   await show(page, 'messages-muted');
   await change(world, 'users', renter.id, { blockedIds: [other.id] });
