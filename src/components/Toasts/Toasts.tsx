@@ -1,33 +1,56 @@
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { floating, radius } from '@/theme/metrics';
-import { Callout } from '../Callout/Callout';
+import { themedStyles } from '@/theme/theme';
+import { Icon } from '../Icon/Icon';
+import { Row } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+
+/** For the back button on one side, and an action on the other. */
+const HEADER_BUTTON_ROOM = 50;
+
+function Pill({ isError, text }: { isError: boolean; text?: string }) {
+  const styles = useStyles();
+  const colour = isError ? 'onBrand' : 'page';
+  return (
+    <Row role="status" style={[styles.pill, isError && styles.error]}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        colour={colour}
+      />
+      <Text variant="row" colour={colour}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 const drawToast = ({ type, text1, isVisible }: ToastConfigParams<unknown>) =>
-  isVisible && (
-    <View role="status" style={styles.toast}>
-      {type === 'error' ? (
-        <Callout tone="stopped" icon="alert-circle" title={text1} />
-      ) : (
-        <Callout tone="good" icon="checkmark-circle" title={text1} />
-      )}
-    </View>
-  );
+  isVisible && <Pill isError={type === 'error'} text={text1} />;
 
 const config = { success: drawToast, error: drawToast };
 
+/** Over the page's title, so that what has just changed stays in sight. */
 export function Toasts() {
-  // Under the header, so that it never covers the back button.
   return (
     <Toast
       config={config}
-      topOffset={useSafeAreaInsets().top + 60}
+      topOffset={useSafeAreaInsets().top + 6}
       visibilityTime={3000}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  toast: { ...floating, width: '90%', borderRadius: radius.field },
-});
+const useStyles = themedStyles(palette => ({
+  pill: {
+    ...floating,
+    alignSelf: 'stretch',
+    marginHorizontal: HEADER_BUTTON_ROOM,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: radius.card,
+    backgroundColor: palette.text,
+    pointerEvents: 'none',
+  },
+  error: { backgroundColor: palette.count },
+}));
