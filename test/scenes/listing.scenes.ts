@@ -93,7 +93,10 @@ scene('a fleet, a schedule and a listing', async ({ world, open, show }) => {
   await show(page, 'listing-editor', { tall: 4700 });
   await tap(page, 'Delete listing');
   await show(page, 'listing-delete-refused');
-  await tap(page, 'Close');
+  await tap(page, 'Pause this car');
+  await expect(
+    page.getByRole('switch', { name: /^Ford F-150/ }),
+  ).not.toBeChecked();
   await field(page, 'Model').fill('F-150 Lightning');
   await tap(page, 'Preview');
   await expect(shown(page, 'Ford F-150 Lightning')).toBeVisible();

@@ -174,6 +174,9 @@ export const listing = {
     text: 'The listing and its ratings go for good. Past trips and earnings stay. For a break, pause it instead.',
     confirm: 'Delete for good',
     notYet: 'It cannot be deleted yet',
+    pause: 'Pause this car',
+    afterTrips:
+      'It takes no new bookings. You can delete it once its last trip is over.',
     done: 'The listing is deleted.',
   },
   schedule: {

@@ -184,6 +184,9 @@ export const listing = {
     text: 'L’annonce et ses notes disparaissent pour de bon. Les trajets passés et les revenus restent. Pour une interruption, mettez-la plutôt en pause.',
     confirm: 'Supprimer définitivement',
     notYet: 'Suppression impossible pour l’instant',
+    pause: 'La mettre en pause',
+    afterTrips:
+      'Elle ne prend plus de réservations. Vous pourrez la supprimer après son dernier trajet.',
     done: 'L’annonce est supprimée.',
   },
   schedule: {
