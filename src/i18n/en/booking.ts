@@ -139,7 +139,10 @@ export const booking = {
       'The total is held on your card, and charged only if the host accepts. With no answer in 8 h, or by the start, the hold is released.',
     payingWith: 'You pay with {{card}}.',
     consent:
-      'You also agree to later charges to a saved card: {{late}} for each started late hour, and fuel or damage only for an amount you accept, or that support sets after asking you.',
+      'You also agree to later charges: {{late}} for each started late hour, and settled claims.',
+    later: 'What a saved card can be charged later',
+    laterHint:
+      '{{late}} for each started late hour. Fuel or damage only for an amount you accept, or that support sets after asking you.',
     pay: 'Pay {{total}}',
     request: 'Request and hold {{total}}',
     priceMoved:

@@ -149,7 +149,10 @@ export const booking = {
       'Nous prenons une empreinte du total, débité seulement si l’hôte accepte. Sans réponse sous 8 h, ou avant le départ, elle est levée.',
     payingWith: 'Carte {{card}}.',
     consent:
-      'En payant, vous autorisez des débits ultérieurs : {{late}} par heure de retard entamée, et le carburant ou les dommages pour un montant accepté par vous, ou fixé par l’assistance après votre avis.',
+      'Vous autorisez aussi {{late}} par heure de retard entamée, et les réclamations tranchées.',
+    later: 'Ce qui peut être débité plus tard',
+    laterHint:
+      '{{late}} par heure de retard entamée. Le carburant ou les dommages, seulement pour un montant accepté par vous, ou fixé par l’assistance après votre avis.',
     pay: 'Payer {{total}}',
     request: 'Demander pour {{total}}',
     priceMoved:

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
+import { lateFee } from '@domain/booking/lateness';
 import { carName } from '@domain/format';
 import type { Vehicle } from '@domain/records/cars';
 import { Callout } from '@/components/Callout/Callout';
@@ -10,6 +11,7 @@ import { PhotoPage } from '@/components/Page/PhotoPage';
 import { PublicPhoto } from '@/components/Photo/Photo';
 import { Section } from '@/components/Section/Section';
 import { Text } from '@/components/Text/Text';
+import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import type { OpenBooking } from '@/hooks/useOpenBooking';
 import { useCheckout } from '../hooks/useCheckout';
@@ -25,6 +27,7 @@ export function CheckoutPage({ car, open, onChangeTimes }: Props) {
   const { licence } = useMe();
   const checkout = useCheckout(car, open);
   const { plan, requestId } = open;
+  const late = useFormat().money(lateFee(car, 1), car.currency);
   const page = useRef<ScrollView>(null);
   const isDeclined = checkout.refusal?.code === 'cardDeclined';
   useEffect(() => {
@@ -97,6 +100,11 @@ export function CheckoutPage({ car, open, onChangeTimes }: Props) {
             onChange={checkout.chooseCard}
           />
         )}
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('checkout.later')}
+          detail={t('checkout.laterHint', { late })}
+        />
       </Section>
     </PhotoPage>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { lateChargeAt } from '@domain/booking/sums';
 import type { Booking } from '@domain/records/trips';
 import { SECOND } from '@domain/time';
-import { Callout } from '@/components/Callout/Callout';
+import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,10 +20,8 @@ function LateCharge({ booking }: Props) {
   const charge = lateChargeAt(booking, useNow(SECOND));
   return (
     charge && (
-      <Callout
-        tone="waiting"
-        icon="alarm-outline"
-        title={t(
+      <Text variant="row" tone="waiting" centred>
+        {t(
           booking.lockedOut?.settled === false
             ? 'checkout.lateHeld'
             : 'checkout.late',
@@ -32,7 +30,7 @@ function LateCharge({ booking }: Props) {
             hours: charge.hours,
           },
         )}
-      />
+      </Text>
     )
   );
 }
