@@ -103,6 +103,8 @@ export const trips = {
     reasonGiven: 'The reason given',
     withSupport: 'Support is looking into this trip.',
     evidenceHint: 'Check-in and check-out, side by side',
+    listing: 'The listing',
+    listingHint: 'House rules, photos and free days',
     recordHint: 'Every step and payment, with its time',
     support: 'Ask support',
     supportHint: 'Get help with this trip',

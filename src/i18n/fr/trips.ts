@@ -104,6 +104,8 @@ export const trips = {
     reasonGiven: 'Le motif indiqué',
     withSupport: 'L’assistance examine ce trajet.',
     evidenceHint: 'Le départ et le retour, côte à côte',
+    listing: 'L’annonce',
+    listingHint: 'Règles, photos et disponibilités',
     recordHint: 'Chaque étape et chaque paiement, horodatés',
     support: 'Contacter l’assistance',
     supportHint: 'Obtenir de l’aide pour ce trajet',

@@ -19,6 +19,14 @@ export function TripLinks({ booking }: { booking: Booking }) {
         />
       )}
       <ListRow
+        icon="car-outline"
+        title={t('detail.listing')}
+        detail={t('detail.listingHint')}
+        onPress={() =>
+          navigation.navigate('Car', { vehicleId: booking.vehicleId })
+        }
+      />
+      <ListRow
         icon="receipt-outline"
         title={t('record.title')}
         detail={t('detail.recordHint')}
