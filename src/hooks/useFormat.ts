@@ -67,6 +67,9 @@ export function useFormat() {
           .join(' ');
       },
       distance,
+      /** A car's public point is rough, so no car is nearer than that. */
+      away: (km: number) =>
+        t('units.away', { distance: distance(Math.max(km, 0.1)) }),
       /** The facts `amount` with `currency`, `time` with `zone`, and `km` are formatted. */
       refusal({ code, facts = {} }: Refusal): string {
         const { amount, currency, zone, km, context } = facts;

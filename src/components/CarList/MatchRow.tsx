@@ -32,7 +32,7 @@ export function MatchRow({
           <Row wrap style={styles.facts}>
             <RatingSummary rating={car} />
             <Text variant="meta" colour="muted">
-              {t('car.away', { distance: format.distance(km) })}
+              {format.away(km)}
             </Text>
           </Row>
           <Text variant="heading" colour="brandText">

@@ -88,6 +88,7 @@ export const common = {
     minutes: '{{count}} min',
     km: '{{amount}} km',
     miles: '{{amount}} mi',
+    away: '{{distance}} away',
   },
   types: {
     car: 'Car',

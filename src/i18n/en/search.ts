@@ -11,7 +11,6 @@ export const search = {
     licence: 'Driving licence',
   },
   car: {
-    away: '{{distance}} away',
     instant: 'Instant book',
     perHour: '/h',
     perDay: '/day',

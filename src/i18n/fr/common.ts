@@ -89,6 +89,7 @@ export const common = {
     minutes: '{{count}} min',
     km: '{{amount}} km',
     miles: '{{amount}} mi',
+    away: 'à {{distance}}',
   },
   types: {
     car: 'Voiture',

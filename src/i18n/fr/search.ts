@@ -11,7 +11,6 @@ export const search = {
     licence: 'Permis de conduire',
   },
   car: {
-    away: 'à {{distance}}',
     instant: 'Immédiat',
     perHour: '/h',
     perDay: '/jour',

@@ -33,7 +33,7 @@ function Tile({ car, km, offer, delivered, greyed }: Props) {
   const openCar = useOpenCar({ delivered });
   const ink = greyed ? 'muted' : 'text';
   const details = [
-    km !== undefined && t('car.away', { distance: format.distance(km) }),
+    km !== undefined && format.away(km),
     car.year,
     t(`common:access.${car.accessMethod}`),
   ];
