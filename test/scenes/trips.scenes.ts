@@ -110,5 +110,7 @@ scene(
     await expect(shown(page, 'Annuler sans frais')).toBeVisible();
     await expect(shown(page, 'Secteur approximatif')).toBeVisible();
     await show(page, 'trips-blocked-french', { tall: 1300 });
+    await tap(page, 'Annuler sans frais');
+    await show(page, 'trips-leave-french');
   },
 );

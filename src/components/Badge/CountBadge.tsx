@@ -16,7 +16,12 @@ export function CountBadge({
   return (
     count > 0 && (
       <View style={[styles.badge, style]}>
-        <Text variant="metaStrong" colour="onBrand" centred>
+        <Text
+          variant="metaStrong"
+          colour="onBrand"
+          maxFontSizeMultiplier={1.2}
+          centred
+        >
           {shortCount(count)}
         </Text>
       </View>

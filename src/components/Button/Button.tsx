@@ -83,6 +83,7 @@ export function Button(props: ButtonProps) {
 const useStyles = themedStyles(palette => ({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     paddingHorizontal: 20,
     paddingVertical: 8,
     borderRadius: radius.card,

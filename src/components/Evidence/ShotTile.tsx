@@ -30,11 +30,7 @@ export function ShotTile({ shot, among = [shot], style }: Props) {
         {shot.draw({ label, style: styles.picture })}
         {fromLibrary && (
           <View style={styles.badge}>
-            <Badge
-              tone="waiting"
-              icon="images-outline"
-              label={t('evidence.library')}
-            />
+            <Badge tone="waiting" label={t('evidence.library')} />
           </View>
         )}
       </Tappable>

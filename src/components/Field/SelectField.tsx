@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tappable } from '../Button/Tappable';
@@ -50,12 +51,14 @@ export function SelectField<Value>({
 }: FieldFrameProps & OneOfProps<Value>) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
-  const matches = typed === null ? [] : findOptions(options, typed);
+  const [chosen, others] = partition(options, option => option.value === value);
+  const matches =
+    typed === null ? [] : findOptions([...chosen, ...others], typed);
   return (
     <>
       <OpenerField
         {...frame}
-        shown={options.find(option => option.value === value)?.label}
+        shown={chosen[0]?.label}
         onPress={() => setTyped('')}
       />
       {typed !== null && (

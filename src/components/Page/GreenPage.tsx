@@ -70,7 +70,7 @@ export function GreenPage({ title, root, actions, hero, ...body }: Props) {
 
 const useStyles = themedStyles(palette => ({
   green: { backgroundColor: palette.brand, overflow: 'hidden' },
-  header: { minHeight: 64, paddingHorizontal: 14 },
+  header: { minHeight: 64, paddingHorizontal: 14, paddingVertical: 4 },
   side: { minWidth: sizes.touch },
   hero: { paddingHorizontal: sizes.gutter, paddingTop: 12, paddingBottom: 24 },
   lip: {

@@ -23,6 +23,7 @@ type Props = Omit<PageProps, 'root' | 'bare'> & {
 };
 
 const BAR_HEIGHT = 56;
+const LONG_TITLE = 28;
 const MOST_OF_SCREEN = 0.42;
 
 /** A darkened photo with the title on it, which gives way to a green bar. */
@@ -57,7 +58,7 @@ export function PhotoPage({
           {badge}
           <Text
             role="heading"
-            variant="total"
+            variant={title.length > LONG_TITLE ? 'section' : 'total'}
             colour="onBrand"
             numberOfLines={3}
           >

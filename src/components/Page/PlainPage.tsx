@@ -38,6 +38,11 @@ export function PlainPage({ title, root, actions, ...body }: PageProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingLeft: 6, paddingRight: 10 },
+  header: {
+    minHeight: 56,
+    paddingLeft: 6,
+    paddingRight: 10,
+    paddingVertical: 4,
+  },
   rootHeader: { paddingLeft: sizes.gutter, paddingTop: 8 },
 });

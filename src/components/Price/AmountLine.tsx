@@ -26,7 +26,7 @@ export function AmountLine({ label, detail, amount, currency, isSum }: Props) {
       accessibilityHint={detail}
       style={isSum && styles.sum}
     >
-      <Column gap={0} grow>
+      <Column gap={0} grow={!isSum} style={styles.words}>
         <Text variant={isSum ? 'heading' : 'body'}>{label}</Text>
         {!!detail && (
           <Text variant="meta" colour="muted">
@@ -35,7 +35,12 @@ export function AmountLine({ label, detail, amount, currency, isSum }: Props) {
         )}
       </Column>
       {isSum ? (
-        <Figure largest="total" amount={amount} currency={currency} />
+        <Figure
+          largest="total"
+          amount={amount}
+          currency={currency}
+          style={styles.figure}
+        />
       ) : (
         <Text variant="row">{money}</Text>
       )}
@@ -44,5 +49,14 @@ export function AmountLine({ label, detail, amount, currency, isSum }: Props) {
 }
 
 const useStyles = themedStyles(palette => ({
-  sum: { paddingTop: 12, borderTopWidth: 1, borderTopColor: palette.line },
+  // Its large figure goes under the label where the two do not fit side by side.
+  sum: {
+    flexWrap: 'wrap',
+    rowGap: 0,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+  words: { maxWidth: '100%' },
+  figure: { marginLeft: 'auto' },
 }));

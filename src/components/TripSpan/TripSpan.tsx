@@ -4,7 +4,6 @@ import type { Span } from '@domain/time';
 import { useFormat } from '@/hooks/useFormat';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
-import { Badge } from '../Badge/Badge';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { ClockNotes } from './ClockNotes';
@@ -14,6 +13,14 @@ export function TripSpan({ span, zone }: { span: Span; zone: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const edge = (name: keyof Span) => (
+    <Column gap={0}>
+      <Text variant="capital" colour="muted">
+        {t(`times.${name}`)}
+      </Text>
+      <Text variant="heading">{format.time(span[name], zone)}</Text>
+    </Column>
+  );
   return (
     <Column>
       <Row gap={12}>
@@ -23,19 +30,11 @@ export function TripSpan({ span, zone }: { span: Span; zone: string }) {
           <View style={[styles.dot, styles.end]} />
         </Column>
         <Column gap={6} grow>
-          {(['start', 'end'] as const).map(edge => (
-            <Column key={edge} gap={0}>
-              <Row align="flex-end" justify="space-between">
-                <Text variant="capital" colour="muted">
-                  {t(`times.${edge}`)}
-                </Text>
-                {edge === 'end' && (
-                  <Badge label={format.duration(span.end - span.start)} />
-                )}
-              </Row>
-              <Text variant="heading">{format.time(span[edge], zone)}</Text>
-            </Column>
-          ))}
+          {edge('start')}
+          <Text variant="metaStrong" colour="brandText">
+            {format.duration(span.end - span.start)}
+          </Text>
+          {edge('end')}
         </Column>
       </Row>
       <ClockNotes span={span} zone={zone} />

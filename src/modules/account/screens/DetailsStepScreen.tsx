@@ -9,7 +9,7 @@ import { Button } from '@/components/Button/Button';
 import { RefusalCallout } from '@/components/Callout/Callout';
 import { RuledCard } from '@/components/Card/Card';
 import { FieldError } from '@/components/Field/FieldFrame';
-import { Column } from '@/components/Layout/Layout';
+import { Column, Row } from '@/components/Layout/Layout';
 import { PlainPage } from '@/components/Page/PlainPage';
 import { StepBand } from '@/components/StepBand/StepBand';
 import { Checkbox } from '@/components/Toggle/Toggle';
@@ -54,15 +54,6 @@ export function DetailsStepScreen() {
     <PlainPage
       root
       title={t('joining.title')}
-      actions={
-        <Button
-          kind="quiet"
-          small
-          label={t('signOut.action')}
-          busy={signOut.busy}
-          onPress={signOut.run}
-        />
-      }
       footer={
         <>
           <Column gap={0}>
@@ -94,12 +85,21 @@ export function DetailsStepScreen() {
         <LegalRow page="terms" />
         <LegalRow page="privacy" />
       </RuledCard>
-      <Button
-        kind="quiet"
-        small
-        label={t('erasure:title')}
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      <Row wrap justify="center">
+        <Button
+          kind="quiet"
+          small
+          label={t('signOut.action')}
+          busy={signOut.busy}
+          onPress={signOut.run}
+        />
+        <Button
+          kind="quiet"
+          small
+          label={t('erasure:title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Row>
     </PlainPage>
   );
 }

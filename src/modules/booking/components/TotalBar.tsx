@@ -33,7 +33,6 @@ const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
     minWidth: 130,
-    maxWidth: '100%',
     paddingHorizontal: 10,
   },
 });

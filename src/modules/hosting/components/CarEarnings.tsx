@@ -32,7 +32,7 @@ function CarRow({ car, view }: Props & { car: EarningsView['cars'][number] }) {
       <Column gap={4} grow>
         <Row justify="space-between" wrap style={styles.title}>
           <Text variant="row">{car.name}</Text>
-          <Text variant="heading" colour="brandText">
+          <Text variant="row" colour="brandText">
             {money(car.earned, view.currency)}
           </Text>
         </Row>

@@ -54,7 +54,7 @@ export function CaseRow({ item }: { item: SupportCase }) {
         name,
         status === 'open' ? gist : t('cases.closed'),
       ]).join(' · ')}
-      tag={<Age at={item.createdAt} />}
+      aside={<Age at={item.createdAt} />}
       onPress={() => navigation.navigate('DeskCase', { caseId })}
     />
   );
@@ -70,7 +70,7 @@ export function ClaimRow({ item }: { item: Claim }) {
       tone={stageTones[item.stage]}
       title={`${t(`titles.${item.type}`)} · ${amount}`}
       detail={`${usePerson(item.renterId).name} · ${t(`stages.${item.stage}`)}`}
-      tag={<Age at={item.createdAt} />}
+      aside={<Age at={item.createdAt} />}
       onPress={() => navigation.navigate('DeskClaim', { claimId: item.id })}
     />
   );
@@ -93,7 +93,7 @@ export function LicenceRow({ item }: { item: User }) {
               wait: format.duration(wait),
             })
       }
-      tag={<Age at={submittedAt} />}
+      aside={<Age at={submittedAt} />}
       onPress={() => navigation.navigate('DeskLicence', { userId: item.id })}
     />
   );

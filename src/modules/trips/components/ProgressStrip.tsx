@@ -22,7 +22,7 @@ export function ProgressStrip({ booking }: { booking: Booking }) {
   });
   return (
     <Row
-      gap={4}
+      gap={6}
       align="flex-start"
       accessible
       role="group"
