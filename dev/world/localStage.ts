@@ -1,9 +1,11 @@
-import { omit } from 'es-toolkit';
+import { invariant, omit, retry } from 'es-toolkit';
 import { HOUR } from '@domain/time';
 import { HOST, type Ports } from '../stack/addresses';
 import { createStandIns } from '../standIns/standIns';
 import { freshState } from '../standIns/state';
 import { connectToEmulators, type Stage } from './stage';
+
+const MOST_WIPES = 10;
 
 type Options = Pick<Stage, 'pictures'> & {
   /** A stopped clock stands on a whole hour, and moves only when it is set. */
@@ -21,7 +23,7 @@ export function localStage(
   let offset = 0;
   const now = () => unmoved() + offset;
   const standIns = createStandIns(now);
-  const { server, close } = connectToEmulators(ports, projectId);
+  const { server, isEmpty, close } = connectToEmulators(ports, projectId);
   const wipe = (port: number, path: string) =>
     fetch(`http://${HOST}:${port}/emulator/v1/projects/${projectId}/${path}`, {
       method: 'DELETE',
@@ -35,7 +37,11 @@ export function localStage(
     control: async switches => Object.assign(standIns.state.switches, switches),
     observe: async () => standIns.state,
     async reset() {
-      await wipe(ports.firestore, 'databases/(default)/documents');
+      // A trigger that is still running makes a wipe fail, or writes after it.
+      await retry(async () => {
+        await wipe(ports.firestore, 'databases/(default)/documents');
+        invariant(await isEmpty(), 'The emulator would not empty Firestore.');
+      }, MOST_WIPES);
       await wipe(ports.auth, 'accounts');
       Object.assign(standIns.state, freshState());
       offset = 0;

@@ -35,6 +35,8 @@ export function connectToEmulators(ports: Ports, projectId: string) {
       }),
       log: { info: quiet, error: quiet },
     },
+    isEmpty: async () =>
+      (await getFirestore(app).listCollections()).length === 0,
     close: () =>
       getFirestore(app)
         .terminate()
