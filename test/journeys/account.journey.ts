@@ -6,9 +6,11 @@ import {
   mailedCode,
 } from '../support/account';
 import {
+  callsAnswered,
   expect,
   field,
   heading,
+  keeps,
   phoneStorage,
   setPhone,
   shown,
@@ -90,7 +92,9 @@ test('sign-in: a newcomer joins by code, stays signed in, and leaves nothing beh
 
   await page.reload();
   await expectTab(page, 'Home');
-  expect(await phoneStorage(page)).toContain('Ana Silva');
+  await keeps(page, 'Ana Silva');
+  await expect.poll(() => pushedTo(world)).toHaveLength(1);
+  await callsAnswered(page);
   await signOut(page);
   await expect
     .poll(() => phoneStorage(page))

@@ -1,14 +1,15 @@
 import {
   chooseTimes,
   enterCard,
-  june,
   openCar,
   reprice,
   truckOnOffer,
 } from '../support/bookingSteps';
+import { june, YEAR } from '../support/dates';
 import {
   button,
   expect,
+  keeps,
   line,
   setPhone,
   shown,
@@ -195,7 +196,7 @@ test('checkout: a decline, being offline and a new price each keep the form', as
   await chooseTimes(page, [4, 10], [4, 15]);
   await tap(page, 'Book');
   await tap(page, 'Add a card');
-  await enterCard(page, ' 4000-0000-0000-9995 ', '9 / 2038');
+  await enterCard(page, ' 4000-0000-0000-9995 ', `9 / ${YEAR + 3}`);
   await tap(page, 'Pay $55');
   await expect(shown(page, 'declined for lack of funds')).toBeVisible();
   await expect(button(page, 'Add a card')).toBeInViewport();
@@ -229,6 +230,7 @@ test('resume: an app killed during payment comes back to the truth', async ({
   // By now the search suggests a later hour, but Checkout keeps its own.
   await world.setClock(june(2, 7) + 45 * 60_000);
   const sent = await payUnsent(page);
+  await keeps(page, sent.requestId);
   await page.goto('/');
   await tap(page, /^Check your payment/);
   await expect(shown(page, 'Your payment was interrupted')).toBeVisible();

@@ -1,6 +1,6 @@
 import { paths } from '@domain/paths';
 import { claimedTrip, claimMoney, settledAt } from '../support/claims';
-import { expect, shown, tap, test } from '../support/journey';
+import { callsAnswered, expect, shown, tap, test } from '../support/journey';
 
 test('claim: the host compares photos and files, and the renter accepts and is charged', async ({
   world,
@@ -38,6 +38,7 @@ test('claim: the host compares photos and files, and the renter accepts and is c
   await hostPage.getByLabel('Amount').fill('120,50');
   await tap(hostPage, 'Send claim');
   await expect(shown(hostPage, /The renter has until/)).toBeVisible();
+  await callsAnswered(hostPage);
   expect(await claimMoney(world)).toEqual(settledAt(0));
 
   const renterPage = await open(renter, paths.claim(`${booking.id}_damage`));
@@ -69,6 +70,7 @@ test('claim: the renter contests, and pays only what support upholds', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(shown(page, /Support is weighing the evidence/)).toBeVisible();
   await expect(shown(page, 'Most of it is mud.')).toBeVisible();
+  await callsAnswered(page);
   expect(await claimMoney(world)).toEqual(settledAt(0));
 
   await decide(4000, 'A polish will do.');

@@ -1,4 +1,5 @@
-import { DAY, MINUTE } from '@domain/time';
+import { DAY } from '@domain/time';
+import { MORNING } from '../support/dates';
 import { expect, shown, tap, test } from '../support/journey';
 
 const wide = { viewport: { width: 1280, height: 900 } };
@@ -36,12 +37,13 @@ test('dev panel: signs in, shows mail, moves the clock and flips a switch', asyn
     app.getByRole('tab', { name: 'Home', selected: true }),
   ).toBeVisible();
 
-  const ahead = async () => (await page.request.get('/control/clock')).json();
+  const now = async () =>
+    Date.now() + (await (await page.request.get('/control/clock')).json());
   await tap(page, '+1 day');
-  await expect.poll(ahead).toBeGreaterThan(DAY - MINUTE);
+  await expect.poll(now).toBeGreaterThan(MORNING + DAY);
   await tap(page, 'To check-in');
   await expect(shown(page, 'Check-in is open')).toBeVisible();
-  expect(Date.now() + (await ahead())).toBeLessThan(booking.start);
+  expect(await now()).toBeLessThan(booking.start);
 
   await tap(page, 'Never answers', 'radio');
   await expect

@@ -1,7 +1,7 @@
 import { paths } from '@domain/paths';
 import { DAY } from '@domain/time';
 import { zofia } from '../support/erasure';
-import { expect, shown, tap, test } from '../support/journey';
+import { expect, phoneStorage, shown, tap, test } from '../support/journey';
 
 test('delete account: refused on a trip, then previewed and done', async ({
   world,
@@ -37,9 +37,7 @@ test('delete account: refused on a trip, then previewed and done', async ({
   await expect(page.getByRole('tab')).toHaveCount(0);
   expect((await world.observe()).holds.at(-1).refunded).toBe(2750);
   await expect(world.server.auth.getUser(renter.id)).rejects.toThrow();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(window.localStorage)))
-    .not.toContain('Zofia');
+  await expect.poll(() => phoneStorage(page)).not.toContain('Zofia');
 
   const hostPage = await open(host, paths.trip(booking.id));
   await expect(shown(hostPage, 'Deleted user')).toBeVisible();

@@ -7,12 +7,14 @@ test('wrong clock: a phone that is days out offers what the server would', async
   open,
 }) => {
   const { renter, booking } = await world.trip('confirmed', { inHours: 48 });
-  const page = await open(renter, paths.trip(booking.id));
+  const page = await open(renter, paths.trip(booking.id), {
+    phone: { clockAhead: 0 },
+  });
   const checkIn = page.getByRole('button', { name: 'Check-in', exact: true });
   await shown(page, 'You are all set').waitFor();
 
   await page.clock.setSystemTime(booking.start - 10 * MINUTE);
-  await Promise.all([page.waitForResponse('**/api'), page.reload()]);
+  await page.reload();
   await expect(shown(page, 'You are all set')).toBeVisible();
   await expect(checkIn).toBeHidden();
   await tap(page, 'Cancel trip');

@@ -1,4 +1,5 @@
 import { HOUR } from '@domain/time';
+import { CARD_EXPIRY, YEAR } from '../support/dates';
 import { expect, field, shown, tap, test } from '../support/journey';
 
 const paris = { lat: 48.8566, lng: 2.3522 };
@@ -16,7 +17,7 @@ test('french: a whole rental in Paris, in the renter’s own words and forms', a
   world,
   open,
 }) => {
-  await world.setClock(Date.UTC(2031, 5, 2, 12));
+  await world.setClock(Date.UTC(YEAR, 5, 2, 12));
   const [host, renter] = await Promise.all([
     world.person({ displayName: 'Camille Roy' }),
     world.person({ displayName: 'Léa Martin', cardNumber: null }),
@@ -40,7 +41,7 @@ test('french: a whole rental in Paris, in the renter’s own words and forms', a
   await expect(shown(page, 'Émissions du trajet compensées')).toBeVisible();
   await tap(page, 'Ajouter une carte');
   await field(page, 'Numéro de carte').fill('4242 4242 4242 4242');
-  await field(page, 'Expiration').fill('12/38');
+  await field(page, 'Expiration').fill(CARD_EXPIRY);
   await field(page, 'Cryptogramme').fill('123');
   await tap(page, 'Enregistrer la carte');
   await tap(page, /^Payer 41,25\s€/);

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { DAY, HOUR } from '@domain/time';
-import { startInMarch } from '../support/hosting';
 import { expect, line, shown, tap, test } from '../support/journey';
 
 test('request: a host accepts one and declines one, and the renter sees each', async ({
@@ -46,7 +45,6 @@ test('payout: money waits, fails, is paid once, and can be traced', async ({
   world,
   open,
 }) => {
-  await startInMarch(world);
   const { host, booking } = await world.trip('completed');
   await world.control({ payoutAccounts: 'pending', payouts: 'fail' });
   const page = await open(host, 'hosting', { role: 'host' });

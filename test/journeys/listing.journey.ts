@@ -1,10 +1,12 @@
 import { range } from 'es-toolkit';
 import { formatTime } from '@domain/format';
-import { addDays, dayOf, dayRange } from '@domain/zones';
-import { HOUR } from '@domain/time';
+import { dayRange } from '@domain/zones';
+import { YEAR } from '../support/dates';
 import {
+  button,
   expect,
   field,
+  keeps,
   phoneStorage,
   shown,
   tap,
@@ -44,18 +46,10 @@ async function pinAddress(page, address) {
   await tap(page, 'Confirm place');
 }
 
-/** Moves on to the next morning, so that no midnight falls inside a journey. */
-async function startNextMorning(world) {
-  const day = addDays(dayOf(world.now(), zone), 1);
-  await world.setClock(dayRange(day, zone).start + 8 * HOUR);
-  return day;
-}
-
 test('acceptance 2: a listed truck shows under the Truck tab', async ({
   world,
   open,
 }) => {
-  const today = await startNextMorning(world);
   const [host, renter] = await Promise.all([world.person(), world.person()]);
   const page = await open(host, 'listings/new');
   await describeTruck(page, 3);
@@ -71,11 +65,10 @@ test('acceptance 2: a listed truck shows under the Truck tab', async ({
   await expect(shown(page, 'Your car is listed')).toBeVisible();
 
   const [car] = await world.all('vehicles');
-  const the15th = addDays(`${today.slice(0, 8)}01`, 31).slice(0, 8) + '15';
   expect(car).toMatchObject({
     priceHour: 1000,
     priceDay: 6000,
-    blocked: [dayRange(the15th, zone)],
+    blocked: [dayRange(`${YEAR}-07-15`, zone)],
   });
   expect(car.photoUrls).toHaveLength(3);
 
@@ -120,6 +113,7 @@ test('listing: a draft survives a reload, and is saved or discarded', async ({
   await fill(page, { 'Hourly price': '12,50', 'Daily price': '70' });
   await tap(page, '30 min', 'radio');
   await expect(page.getByRole('radio', { name: '30 min' })).toBeChecked();
+  await keeps(page, 'priceDay\\":\\"70');
 
   await page.reload();
   await expect(field(page, 'Hourly price')).toHaveValue('12,50');
@@ -149,7 +143,7 @@ test('listing: a typed address is not dropped unasked, and no lockbox code is ke
 
   await tap(page, /^Lockbox/, 'radio');
   await fill(page, { 'Lockbox code': 'XK4821', Make: 'Ford' });
-  await expect.poll(() => phoneStorage(page)).toContain('Ford');
+  await keeps(page, 'Ford');
   expect(await phoneStorage(page)).not.toContain('XK4821');
 });
 
@@ -186,7 +180,6 @@ test('fleet: find, pause, resume and block several of 50 cars', async ({
   world,
   open,
 }) => {
-  const today = await startNextMorning(world);
   const { host, car, booking } = await world.trip('confirmed');
   const secrets = await world.db.need('vehicleSecrets', car.id);
   await world.db.transact(async tx =>
@@ -227,15 +220,18 @@ test('fleet: find, pause, resume and block several of 50 cars', async ({
   await tap(page, 'Block 49 cars');
   await tap(page, 'Block');
   await expect(shown(page, 'Blocked on 49 cars')).toBeVisible();
-  const { start } = dayRange(today, zone);
+  const { start } = dayRange(`${YEAR}-06-02`, zone);
   expect(await count(each => each.blocked[0]?.start === start)).toBe(49);
 
   const date = formatTime(start, zone, 'date', 'en-US');
-  await page.getByLabel(`Toyota Sienna, ${date}, Blocked`).first().click();
+  await field(page, 'Find by name or plate').fill('van 101');
+  await expect(button(page, `Toyota Sienna, ${date}, Blocked`)).toHaveCount(1);
+  await tap(page, `Toyota Sienna, ${date}, Blocked`);
   await tap(page, /^Blocked/);
   await tap(page, 'Remove');
   await expect(shown(page, 'No trips or blocks')).toBeVisible();
   await tap(page, 'Back');
+  await field(page, 'Find by name or plate').fill('ford');
   await tap(page, `Ford F-150, ${date}, Trip`);
   await expect(page).toHaveURL(`/trips/${booking.id}`);
 });

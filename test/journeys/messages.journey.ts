@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { paths } from '@domain/paths';
-import { expect, setPhone, shown, tap, test } from '../support/journey';
+import { expect, keeps, setPhone, shown, tap, test } from '../support/journey';
 
 const composer = page => page.getByRole('textbox', { name: 'Message' });
 const banner = page => page.locator('#system-banner');
@@ -36,9 +36,7 @@ test('messages: two people talk live, with an unread count and a retried send', 
   await setPhone(ana, { network: 'offline' });
   await say(ana, 'Thanks, see you soon');
   await composer(ana).fill('One more thing');
-  await ana.waitForFunction(() =>
-    localStorage.getItem('kerbkey.drafts').includes('One more thing'),
-  );
+  await keeps(ana, 'One more thing');
   await ana.reload();
   await expect(shown(ana, 'Not sent')).toBeVisible();
   await expect(composer(ana)).toHaveValue('One more thing');
@@ -98,8 +96,11 @@ test('notices: a banner shows only news, and a tap opens the trip', async ({
 
   await tap(page, /^Sent while the thread is open/);
   await page.getByRole('dialog').waitFor();
-  await host.call('trip.accept', { bookingId: booking.id });
-  await banner(page).click();
+  // The banner comes, and may go, before the call has finished its jobs.
+  await Promise.all([
+    host.call('trip.accept', { bookingId: booking.id }),
+    banner(page).click(),
+  ]);
   await expect(page).toHaveURL(`/${paths.trip(booking.id)}`);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });

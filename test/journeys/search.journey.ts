@@ -1,11 +1,7 @@
 import { range } from 'es-toolkit';
-import {
-  chooseTimes,
-  june,
-  openCar,
-  truckOnOffer,
-} from '../support/bookingSteps';
-import { expect, setPhone, shown, tap, test } from '../support/journey';
+import { chooseTimes, openCar, truckOnOffer } from '../support/bookingSteps';
+import { june } from '../support/dates';
+import { expect, keeps, setPhone, shown, tap, test } from '../support/journey';
 import { dragMap, north, stock } from '../support/search';
 
 const cars = page => page.getByRole('button', { name: /^Ford / });
@@ -224,9 +220,7 @@ test('offline: Home shows its last results greyed after a restart, then catches 
   const page = await open(await world.person());
   const photo = car(page, 'Ranger').locator('> div').first();
   await expect(photo).toHaveCSS('opacity', '1');
-  await page.waitForFunction(() =>
-    localStorage['kerbkey.drafts']?.includes('Ranger'),
-  );
+  await keeps(page, 'Ranger');
 
   await setPhone(page, { network: 'offline' });
   await page.reload();

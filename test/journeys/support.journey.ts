@@ -76,7 +76,7 @@ test('dispute: a contested $120 claim is reduced to $80.50 on the evidence', asy
   await tap(desk, 'Back to the desk');
   await tap(desk, 'Action log');
   await sees(desk, /Claim upheld · \$80.50/);
-  expect(await claimMoney(world)).toEqual(settledAt(8050));
+  await expect.poll(() => claimMoney(world)).toEqual(settledAt(8050));
 });
 
 test('report: a listing is reported, its host blocked and the listing hidden', async ({

@@ -1,11 +1,11 @@
 import {
   chooseTimes,
   enterCard,
-  june,
   openCar,
   reprice,
   truckOnOffer,
 } from '../support/bookingSteps';
+import { CARD_EXPIRY, june } from '../support/dates';
 import { setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
 
@@ -34,8 +34,8 @@ scene('booking a car', async ({ world, open, show }) => {
 
   await tap(page, 'Edit times');
   await page.getByLabel('Start time').waitFor();
-  await tap(page, /^June 7, 2031/);
-  await tap(page, /^June 10, 2031/);
+  await tap(page, /^June 7, /);
+  await tap(page, /^June 10, /);
   await show(page, 'booking-times-taken');
   await tap(page, 'Back');
 
@@ -84,7 +84,7 @@ scene('requesting a car abroad, and cards', async ({ world, open, show }) => {
   await tap(page, 'Add a card');
   await enterCard(page, '4242 4242 4242 4241', '1220', '1');
   await show(page, 'booking-card-sheet');
-  await enterCard(page, '3782 822463 10005', '1238', '1234');
+  await enterCard(page, '3782 822463 10005', CARD_EXPIRY, '1234');
   await shown(page, 'American Express ending').waitFor();
   await show(page, 'booking-cards');
   await tap(page, /^American Express/);

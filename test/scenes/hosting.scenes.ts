@@ -1,5 +1,5 @@
 import { DAY, HOUR } from '@domain/time';
-import { refund, startInMarch } from '../support/hosting';
+import { refund } from '../support/hosting';
 import { expect, setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
 
@@ -34,7 +34,6 @@ scene('a new host', async ({ world, open, show }) => {
 });
 
 scene('a busy host', async ({ world, open, show }) => {
-  await startInMarch(world);
   const {
     host,
     renter,
@@ -85,7 +84,6 @@ scene('a busy host', async ({ world, open, show }) => {
 });
 
 scene('a host of large sums, in French', async ({ world, open, show }) => {
-  await startInMarch(world);
   const host = await world.person({
     displayName: 'Marie-Antoinette de La Rochefoucauld',
   });
@@ -104,7 +102,7 @@ scene('a host of large sums, in French', async ({ world, open, show }) => {
   await expect(shown(page, 'vous gagnez')).toBeVisible();
   await show(page, 'hosting-dashboard-long', { tall: 1900 });
   await tap(page, /^Ce mois-ci: \d/);
-  await tap(page, 'mars', 'radio');
+  await tap(page, 'juin', 'radio');
   await show(page, 'hosting-earnings-long');
   await tap(page, 'Retour');
   await tap(page, /^À vous verser/);

@@ -2,9 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { MINUTE } from '@domain/time';
 import { addClaim } from '@dev/world/claims';
 import { decideClaim } from '@server/claims/decideClaim';
-import { emptyOutbox } from '@server/core/jobs';
-import { startRun } from '@server/core/run';
-import { jobHandlers } from '@server/registry';
+import { inTransaction } from './hosting';
 
 /** A trip with one claim, and each thing that somebody can do about it. */
 function withClaim(world, trip, { id: claimId, amount }) {
@@ -23,13 +21,10 @@ function withClaim(world, trip, { id: claimId, amount }) {
     contest: (more?) => renter.call('claim.contest', { ...objection, ...more }),
     withdraw: () => host.call('claim.withdraw', { claimId }),
     waive: () => host.call('claim.waive', { claimId }),
-    async decide(granted, reason = 'The photos settle it.') {
-      const run = startRun(world.server);
-      await run.transact(work =>
+    decide: (granted, reason = 'The photos settle it.') =>
+      inTransaction(world, work =>
         decideClaim(work, claimId, { amount: granted, reason }),
-      );
-      await emptyOutbox(run, jobHandlers);
-    },
+      ),
   };
 }
 

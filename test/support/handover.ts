@@ -3,6 +3,9 @@ import { expect, field, tap } from './journey';
 
 const sides = ['Front', 'Back', 'Left side', 'Right side'];
 
+export const commandsOf = async world =>
+  (await world.observe()).commands.map(command => command.kind);
+
 export const photoTiles = (page, state) =>
   page.getByRole('button', { name: new RegExp(`: ${state}$`) });
 

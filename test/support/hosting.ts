@@ -17,7 +17,3 @@ export const refund = (world, { id }, amount) =>
       note: 'Goodwill',
     }),
   );
-
-/** Moves to next 5 March, so that a fortnight of trips stays in one month. */
-export const startInMarch = world =>
-  world.setClock(Date.UTC(new Date().getUTCFullYear() + 1, 2, 5, 16));

@@ -4,6 +4,7 @@ import { remoteStage } from '@dev/world/remoteStage';
 import { createWorld } from '@dev/world/world';
 import { testPorts } from '../ports';
 import { phoneContext } from './chromium';
+import { MORNING } from './dates';
 
 export { expect };
 
@@ -31,6 +32,27 @@ export const line = byRole('group');
 export const phoneStorage = page =>
   page.evaluate(() => JSON.stringify({ ...localStorage }));
 
+/** The app stores a change a moment after it shows it, so a restart waits for this. */
+export const keeps = (page, text) =>
+  expect.poll(() => phoneStorage(page)).toContain(text);
+
+/** A screen can show a call's effect while the server is still at its jobs. */
+export const callsAnswered = page =>
+  page.evaluate(() => window.callsAnswered());
+
+/** Lets the server finish with a phone, or it would write into the next test. */
+async function switchOff(page) {
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  for (const frame of page.frames()) {
+    await frame.evaluate(() => {
+      // A page of the website has neither.
+      window.setPhone?.({ network: 'offline' });
+      return window.callsAnswered?.();
+    });
+  }
+  await page.context().close();
+}
+
 export const stored = (world, booking) => world.db.need('bookings', booking.id);
 
 export const test = base.extend({
@@ -47,12 +69,13 @@ export const test = base.extend({
 
   world: async ({ stack }, provide) => {
     await stack.world.reset();
+    await stack.world.setClock(MORNING);
     await provide(stack.world);
   },
 
   /** Opens the app on a new phone, signed in as that person if one is given. */
   open: async ({ browser, stack, world, deviceScaleFactor }, provide) => {
-    const contexts = [];
+    const pages = [];
     const errors = [];
     await provide(
       async (
@@ -64,6 +87,7 @@ export const test = base.extend({
           person && (await world.server.auth.createCustomToken(person.id));
         const value = JSON.stringify({
           notifications: 'denied',
+          clockAhead: world.now() - Date.now(),
           signInToken,
           ...phone,
         });
@@ -89,8 +113,8 @@ export const test = base.extend({
           },
           ...options,
         });
-        contexts.push(context);
         const page = await context.newPage();
+        pages.push(page);
         const note = text => expectedErrors?.test(text) || errors.push(text);
         page.on(
           'console',
@@ -104,7 +128,7 @@ export const test = base.extend({
       },
     );
     const seen = [...errors];
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(pages.map(switchOff));
     expect(seen, 'errors in the browser console').toEqual([]);
   },
 });

@@ -1,6 +1,6 @@
 import type { Device } from '@/device/device';
-import { onServerChange } from '../devServer';
 import { PreviewMap } from '../map/PreviewMap';
+import { clock } from './clock';
 import { onPhoneChange, phone, setPhone } from './phone';
 import { photos } from './photos';
 import { platformSignIn } from './platformSignIn';
@@ -11,10 +11,7 @@ const tapListeners = new Set<(path: string) => void>();
 
 /** A Device made of browser parts, steered from the dev panel. */
 export const browserDevice: Device = {
-  clock: {
-    now: () => Date.now(),
-    onJump: listener => onServerChange('clock', listener),
-  },
+  clock,
   watchNetwork(listener) {
     const report = () => listener(phone().network === 'online');
     report();

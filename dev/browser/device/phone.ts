@@ -15,6 +15,8 @@ export type Phone = {
   [Name in keyof typeof phoneChoices]: (typeof phoneChoices)[Name][number];
 } & {
   place: Point;
+  /** How far its clock is ahead of the browser's. */
+  clockAhead: number;
   appVersion?: string;
   /** Set to sign in as a demo account; cleared once it is used. */
   signInToken: string | null;
@@ -27,6 +29,7 @@ const defaults: Phone = {
   notifications: 'granted',
   system: 'ios',
   place: { lat: 37.7749, lng: -122.4194 },
+  clockAhead: 0,
   signInToken: null,
 };
 
