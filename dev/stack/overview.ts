@@ -8,7 +8,7 @@ import {
   upcomingTripsOfHost,
   upcomingTripsOfRenter,
 } from '@domain/queries/trips';
-import { demoAccounts } from '../demo/catalogue/people';
+import { demoAccounts, people } from '../demo/catalogue/people';
 import type { World } from '../world/world';
 
 const MOST_TRIPS = 5;
@@ -36,22 +36,31 @@ async function nextTripsOf({ db }: World, userId: string) {
     }));
 }
 
+/** Whoever last hosted the demo renter, or somebody who signed up by hand. */
+async function latestHostId({ db }: World, users: { id: string }[]) {
+  const rented = await Promise.all(
+    users
+      .filter(({ id }) => id === demoAccounts.renter || !(id in people))
+      .map(({ id }) => db.list(tripsRentedBy(id, MOST_ROWS))),
+  );
+  return maxBy(
+    rented.flat(),
+    trip => trip.completedAt ?? trip.checkIn?.at ?? trip.createdAt,
+  )?.hostId;
+}
+
 /** All that the dev panel shows while that user, or nobody, is signed in. */
 export async function overviewOf(world: World, userId: string | null) {
-  const [{ switches, mailbox }, users, rented, trips] = await Promise.all([
+  const [{ switches, mailbox }, users, trips] = await Promise.all([
     world.observe(),
     world.db.list(
       query('users', { orderBy: [['displayName', 'asc']], limit: MOST_ROWS }),
     ),
-    world.db.list(tripsRentedBy(demoAccounts.renter, MOST_ROWS)),
     userId ? nextTripsOf(world, userId) : [],
   ]);
-  const latest = maxBy(
-    rented,
-    trip => trip.completedAt ?? trip.checkIn?.at ?? trip.createdAt,
-  );
   return {
     now: world.now(),
+    hasDemoData: users.some(({ id }) => id === demoAccounts.renter),
     switches,
     mailbox: mailbox
       .map((letter, id) => ({ ...letter, id }))
@@ -62,7 +71,7 @@ export async function overviewOf(world: World, userId: string | null) {
       name: user.displayName || user.email || user.id,
       hasPendingLicence: user.licence?.status === 'pending',
     })),
-    rentersHostId: latest?.hostId,
+    rentersHostId: await latestHostId(world, users),
     trips,
   };
 }

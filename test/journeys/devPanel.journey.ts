@@ -1,6 +1,6 @@
 import { DAY } from '@domain/time';
 import { MORNING } from '../support/dates';
-import { expect, shown, tap, test } from '../support/journey';
+import { button, expect, shown, tap, test } from '../support/journey';
 
 const wide = { viewport: { width: 1280, height: 900 } };
 
@@ -23,9 +23,7 @@ test('dev panel: signs in, shows mail, moves the clock and flips a switch', asyn
     locale: 'en',
   });
   const [code] = (await world.observe()).mailbox.at(-1).text.match(/\d{6}/);
-  await expect(
-    page.getByRole('button', { name: `${code} Copy` }),
-  ).toBeVisible();
+  await expect(button(page, `${code} Copy`)).toBeVisible();
   await expect(shown(page, '<i>Hello</i>')).toBeVisible();
 
   await tap(page, 'Renter’s host Marcus Reed');
@@ -44,6 +42,11 @@ test('dev panel: signs in, shows mail, moves the clock and flips a switch', asyn
   await tap(page, 'To check-in');
   await expect(shown(page, 'Check-in is open')).toBeVisible();
   expect(await now()).toBeLessThan(booking.start);
+
+  await world.trip('confirmed', {
+    host: await world.person({ displayName: 'Kenji Mori' }),
+  });
+  await expect(button(page, 'Renter’s host Kenji Mori')).toBeVisible();
 
   await tap(page, 'Never answers', 'radio');
   await expect

@@ -5,10 +5,14 @@ export function Guide({ hasDemoData }: { hasDemoData: boolean }) {
       <ol>
         {hasDemoData ? (
           <li>
-            Sign in as the <b>Renter</b>, pick a car and pay.
+            Sign in as the <b>Renter</b>, or sign up and <b>Verify</b> your
+            licence below. Pick a car and pay.
           </li>
         ) : (
-          <li>Sign up and list a car; book it as someone else.</li>
+          <li>
+            Sign up and list a car. Sign up as someone else, <b>Verify</b> that
+            licence below, and book it.
+          </li>
         )}
         <li>
           Under Clock, press <b>To check-in</b> beside that car.
@@ -18,8 +22,7 @@ export function Guide({ hasDemoData }: { hasDemoData: boolean }) {
           Press <b>To end</b>, then check out and leave a review.
         </li>
         <li>
-          Sign in as {hasDemoData ? <b>Renter’s host</b> : 'the host'} to see
-          the photos.
+          Sign in as <b>Renter’s host</b> to see the photos.
         </li>
       </ol>
     </section>

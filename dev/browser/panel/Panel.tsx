@@ -27,7 +27,7 @@ export function Panel() {
       {overview && (
         <div className="columns" inert={isStopped}>
           <div>
-            <Guide hasDemoData={!!overview.rentersHostId} />
+            <Guide hasDemoData={overview.hasDemoData} />
             <Accounts overview={overview} steer={steer} />
             <Clock overview={overview} steer={steer} />
           </div>
