@@ -42,7 +42,10 @@ async function main() {
     unused: 'knip',
     format: 'prettier --check .',
   });
-  await Promise.all(stacks.map(ports => startStack(ports.page)));
+  // On a new machine the first downloads the emulator that they all run.
+  const [first, ...others] = stacks;
+  await startStack(first.page);
+  await Promise.all(others.map(ports => startStack(ports.page)));
   await run({ tests: `jest --maxWorkers=${stacks.length}` });
   await run({
     journeys: `playwright test --project=journeys --workers=${stacks.length}`,

@@ -22,18 +22,23 @@ function findProgram(names: string[], advice: string) {
 }
 
 /** The headless build comes first: it opens a page for a tenth of the work. */
-export const findChromium = () =>
-  findProgram(
-    process.env.CHROMIUM
-      ? [process.env.CHROMIUM]
-      : [
+export function findChromium() {
+  const { CHROMIUM } = process.env;
+  return CHROMIUM
+    ? findProgram(
+        [CHROMIUM],
+        `CHROMIUM names ${CHROMIUM}, which is not a program.`,
+      )
+    : findProgram(
+        [
           'chromium-headless-shell',
           'chromium',
           'chromium-browser',
           'google-chrome',
         ],
-    'Chromium is not on PATH. Install it, or set CHROMIUM to its path.',
-  );
+        'Chromium is not on PATH. Install it, or set CHROMIUM to its path.',
+      );
+}
 
 async function requireFreePort(port: number) {
   const probe = createServer().listen(port, HOST);
@@ -48,11 +53,11 @@ async function requireFreePort(port: number) {
 export async function checkPrerequisites(ports: Ports) {
   findProgram(
     ['firebase'],
-    'The Firebase CLI is not on PATH. Install it: npm install -g firebase-tools',
+    'The Firebase CLI is not on PATH. Install it: npm install -g firebase-tools@14',
   );
   findProgram(
     ['java'],
-    'Java is not on PATH. Install a JDK: the Firestore emulator runs on it.',
+    'Java is not on PATH. Install version 17 or newer: the Firestore emulator runs on it.',
   );
   for (const port of Object.values(ports)) {
     await requireFreePort(port);
