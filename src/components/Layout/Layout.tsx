@@ -15,7 +15,13 @@ export function Column({
   style,
   ...rest
 }: Props) {
-  const layout = { gap, alignItems: align, justifyContent: justify };
+  // Not `gap`, which in a browser would override a style's `rowGap`.
+  const layout = {
+    rowGap: gap,
+    columnGap: gap,
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View style={[layout, grow && styles.grow, style]} {...rest} />;
 }
 
