@@ -74,7 +74,12 @@ export function PageShell({ darkTop, footer, children }: ShellProps) {
   const isDark = useScheme() === 'dark' || darkTop;
   return (
     // Android no longer resizes an edge-to-edge window, so both systems pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, for which a footer has left room.
+      keyboardVerticalOffset={footer ? -bottom : 0}
+      style={styles.page}
+    >
       {useIsFocused() && (
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}

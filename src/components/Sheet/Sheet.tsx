@@ -43,6 +43,8 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.screen, { paddingTop: top + 24 }]}
       >
         <Pressable
