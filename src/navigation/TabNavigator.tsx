@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shortCount } from '@/components/Badge/CountBadge';
@@ -16,6 +17,9 @@ import { usePalette } from '@/theme/theme';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+/** The bar keeps its height, so its labels follow the text size only so far. */
+const MOST_LABEL_SCALE = 1.25;
 
 const iconOf = (
   name: 'car-sport' | 'key' | 'calendar' | 'chatbubbles' | 'person',
@@ -56,6 +60,10 @@ export function TabNavigator() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const [role] = useRole();
+  const labelScale = Math.min(
+    useWindowDimensions().fontScale,
+    MOST_LABEL_SCALE,
+  );
   const unreadBadge = useUnreadBadge();
   const animation = useReducedMotion() ? 'none' : 'shift';
   return (
@@ -67,9 +75,10 @@ export function TabNavigator() {
         tabBarActiveTintColor: palette.brandText,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
-          fontSize: 11,
-          lineHeight: 15,
+          fontSize: 11 * labelScale,
+          lineHeight: 15 * labelScale,
           fontFamily: fonts.semibold,
         },
         tabBarStyle: { height: sizes.tabBar + bottom },

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useBackend } from '@/providers/outside';
 import { markNoticesRead } from '@/services/notices.service';
-import { fonts, radius } from '@/theme/metrics';
+import { radius } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { themedStyles } from '@/theme/theme';
 import { NewsRow } from './NewsRow';
@@ -52,7 +52,7 @@ export function NoticeItem({ notice }: { notice: Notice }) {
       onPress={open}
     >
       <Row align="baseline">
-        <Text grow style={notice.read ? styles.read : styles.unread}>
+        <Text variant={notice.read ? 'body' : 'row'} grow>
           {title}
         </Text>
         <Age at={notice.createdAt} />
@@ -62,8 +62,6 @@ export function NoticeItem({ notice }: { notice: Notice }) {
 }
 
 const useStyles = themedStyles(palette => ({
-  read: { fontFamily: fonts.medium },
-  unread: { fontFamily: fonts.bold },
   dot: {
     width: 8,
     height: 8,

@@ -35,7 +35,7 @@ export function ProgressStrip({ booking }: { booking: Booking }) {
             variant={index === reached ? 'metaStrong' : 'meta'}
             colour={index === reached ? 'brandText' : 'muted'}
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.25}
             style={styles.name}
           >
             {name}
