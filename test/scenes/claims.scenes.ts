@@ -1,6 +1,7 @@
 import { paths } from '@domain/paths';
 import { HOUR } from '@domain/time';
 import { addClaim } from '@dev/world/claims';
+import { enterCard } from '../support/bookingSteps';
 import { claimedTrip, lateTrip } from '../support/claims';
 import { expect, setPhone, shown, tap } from '../support/journey';
 import { scene } from '../support/scene';
@@ -110,7 +111,7 @@ scene(
     const booking = await world.checkOut(
       await world.checkIn(await world.book(renter, earlier.car)),
     );
-    const claim = await addClaim(world, booking, { amount: 12_345_678 });
+    await addClaim(world, booking, { amount: 12_345_678 });
     const page = await open(renter, 'trips');
     await tap(page, /^Past/, 'tab');
     await shown(page, 'Damage claim · $123,456.78').waitFor();
@@ -134,6 +135,14 @@ scene(
     await show(page, 'claims-unpaid');
     await world.control({ card: 'approve' });
     await tap(page, 'Pay $123,456.78');
+    await tap(page, 'Add a card');
+    await page.getByLabel('Card number').fill('5555555555554444');
+    await show(page, 'claims-new-card');
+    // Escape does what Android's back button does: it closes the top sheet alone.
+    await page.keyboard.press('Escape');
+    await tap(page, 'Add a card');
+    await enterCard(page, '5555555555554444');
+    await expect(page.getByRole('radio', { name: /4444/ })).toBeChecked();
     await tap(page, /^Pay .* now$/);
     await shown(page, /This is settled/).waitFor();
   },

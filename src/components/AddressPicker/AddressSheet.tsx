@@ -15,6 +15,7 @@ import { Callout } from '../Callout/Callout';
 import { FieldFrame } from '../Field/FieldFrame';
 import { FormTextField } from '../Field/TextField';
 import { PlacePin } from '../MapPin/PlacePin';
+import { ConfirmSheet } from '../Sheet/ConfirmSheet';
 import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
 import { LocateButton } from './LocateButton';
@@ -50,7 +51,7 @@ export function AddressSheet(props: Props) {
 
   const unpinned = formState.isSubmitted ? t('address.pinNeeded') : null;
   const problem = pin ? problemAt?.(pin) : unpinned;
-  useAnnouncement(leaving ? t('common:leave.title') : problem);
+  useAnnouncement(problem);
   const confirm = handleSubmit(({ address }) => {
     if (pin && !problem) {
       onDone({ address, lat: pin.lat, lng: pin.lng });
@@ -69,28 +70,6 @@ export function AddressSheet(props: Props) {
       />
     </>
   );
-  // Not a second sheet: iOS can leave one up for good when two close together.
-  const leaveQuestion = (
-    <>
-      <Callout
-        tone="waiting"
-        title={t('common:leave.title')}
-        text={t('common:leave.body')}
-      />
-      <Button
-        kind="danger"
-        label={t('common:leave.confirm')}
-        onPress={onClose}
-      />
-      <Button
-        kind="quiet"
-        small
-        label={t('common:leave.stay')}
-        onPress={() => setLeaving(false)}
-      />
-    </>
-  );
-
   function askToLeave() {
     Keyboard.dismiss();
     setLeaving(true);
@@ -101,7 +80,7 @@ export function AddressSheet(props: Props) {
       tall
       title={title}
       onClose={formState.isDirty ? askToLeave : onClose}
-      footer={leaving ? leaveQuestion : footer}
+      footer={footer}
     >
       <FormTextField
         control={control}
@@ -138,6 +117,19 @@ export function AddressSheet(props: Props) {
           <LocateButton onLocated={map.jumpTo} />
         </PlaceFinder>
       </FieldFrame>
+      {leaving && (
+        <ConfirmSheet
+          title={t('common:leave.title')}
+          text={t('common:leave.body')}
+          confirm={{
+            kind: 'danger',
+            label: t('common:leave.confirm'),
+            onPress: onClose,
+          }}
+          dismissLabel={t('common:leave.stay')}
+          onClose={() => setLeaving(false)}
+        />
+      )}
     </Sheet>
   );
 }

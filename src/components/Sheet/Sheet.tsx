@@ -1,36 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
-import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, sizes } from '@/theme/metrics';
-import { themedStyles } from '@/theme/theme';
-import { IconButton } from '../Button/IconButton';
-import { FormScroll } from '../Field/FormScroll';
-import { Row } from '../Layout/Layout';
-import { Footer } from '../Page/Footer';
-import { Text } from '../Text/Text';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { Modal } from 'react-native';
+import { SheetPanel, type SheetProps } from './SheetPanel';
 
-type Props = {
-  title: string;
-  onClose(): void;
-  /** Keeps its height while its content changes. */
-  tall?: boolean;
-  footer?: ReactNode;
-  children: ReactNode;
-};
+const CoverContext = createContext<((cover: SheetProps | null) => void) | null>(
+  null,
+);
 
-/** Open for as long as it is mounted. To open a second, mount it inside the first. */
-export function Sheet({ title, onClose, tall, footer, children }: Props) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const translateY = useSharedValue(320);
-  useEffect(() => {
-    translateY.set(withSpring(0, { duration: 250, dampingRatio: 1 }));
-  }, [translateY]);
-
+// Two sheets share one modal: iOS can leave one up for good when two close together.
+function SheetModal(sheet: SheetProps) {
+  const [cover, setCover] = useState<SheetProps | null>(null);
+  const { title, onClose } = cover ?? sheet;
   return (
     <Modal
       // A link or a notification may open another screen, which it would cover.
@@ -41,61 +21,20 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        onAccessibilityEscape={onClose}
-        style={[styles.screen, { paddingTop: top + 24 }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.scrim}
-        />
-        <Animated.View
-          style={[
-            styles.sheet,
-            tall && styles.tall,
-            { paddingBottom: bottom, transform: [{ translateY }] },
-          ]}
-        >
-          <Row style={styles.header}>
-            <Text role="heading" variant="section" grow>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
-          </Row>
-          <FormScroll contentContainerStyle={styles.body}>
-            {children}
-          </FormScroll>
-          {footer && <Footer>{footer}</Footer>}
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <CoverContext value={setCover}>
+        <SheetPanel {...sheet} isCovered={!!cover} />
+      </CoverContext>
+      {cover && <SheetPanel {...cover} />}
     </Modal>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  screen: { flex: 1, justifyContent: 'flex-end' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: palette.surface,
-  },
-  tall: { flexGrow: 1 },
-  header: {
-    paddingLeft: sizes.gutter,
-    paddingRight: 10,
-    paddingTop: 14,
-    paddingBottom: 4,
-  },
-  body: {
-    paddingHorizontal: sizes.gutter,
-    paddingTop: 4,
-    paddingBottom: 16,
-    gap: 16,
-  },
-}));
+/** Open for as long as it is mounted. To open a second, mount it inside the first. */
+export function Sheet(sheet: SheetProps) {
+  const setCover = useContext(CoverContext);
+  useLayoutEffect(() => {
+    setCover?.(sheet);
+    return () => setCover?.(null);
+  }, [setCover, sheet]);
+  return !setCover && <SheetModal {...sheet} />;
+}
