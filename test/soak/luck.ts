@@ -1,4 +1,6 @@
+import crypto from 'node:crypto';
 import { sumBy } from 'es-toolkit';
+import { NIL, v5 } from 'uuid';
 import { dice } from '@dev/art/chance';
 
 /** Every choice of a run comes from its seed. */
@@ -16,4 +18,12 @@ export function createLuck(seed) {
       return rows.find(row => (left -= row.weight) < 0);
     },
   };
+}
+
+/** The server's ids order the jobs that fall due together. Gives a way to undo it. */
+export function seedIds(seed) {
+  const { randomUUID } = crypto;
+  let made = 0;
+  crypto.randomUUID = () => v5(`${seed} ${made++}`, NIL);
+  return () => Object.assign(crypto, { randomUUID });
 }

@@ -10,7 +10,7 @@ import { checkEverything, checkSafety } from './checks';
 import { faultOdds, strikes } from './faults';
 import { reportUnexpected } from './invoke';
 import { createJournal } from './journal';
-import { createLuck } from './luck';
+import { createLuck, seedIds } from './luck';
 import { chooseMove, moves, playMove } from './moves';
 import { createRecords } from './records';
 import { createTimeline } from './timeline';
@@ -19,8 +19,8 @@ import { windDown } from './windDown';
 const MOST_AT_ONCE = 12;
 const PROGRESS_EVERY = 250;
 
-// Ahead of the real clock, which is the one that the rules read.
-const START = Date.UTC(new Date().getUTCFullYear() + 1, 1, 25);
+// The same in any year, and ahead of the real clock, which the rules read.
+const START = Date.UTC(2056, 1, 25);
 
 async function openSoak(seed, print) {
   const stage = localStage(
@@ -128,6 +128,7 @@ function countEndings({ records, journal }) {
 /** Plays one seed, and gives its violations and how often each thing happened. */
 export async function runSoak({ seed, steps, print = _line => {} }) {
   const soak = await openSoak(seed, print);
+  const restoreIds = seedIds(seed);
   const { journal, timeline, records, stage } = soak;
   journal.tallies.faults = mapValues(faultOdds, () => 0);
   moves.forEach(({ name }) => (journal.tallies.moves[name] = {}));
@@ -151,6 +152,7 @@ export async function runSoak({ seed, steps, print = _line => {} }) {
   await soak.meanwhile(
     Promise.all([story(), timeline.play(2 * MINUTE + steps * SECOND)]),
   );
+  restoreIds();
   await soak.clients.close();
   await stage.reset();
   await stage.close();
