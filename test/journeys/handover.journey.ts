@@ -11,6 +11,7 @@ import {
 } from '../support/handover';
 import {
   button,
+  callsAnswered,
   expect,
   field,
   keeps,
@@ -156,6 +157,7 @@ test('late return: the running charge is shown, then charged once', async ({
   await tap(page, 'Submit');
   await tap(page, 'Yes, submit it');
   await tap(page, 'Not now');
+  await callsAnswered(page);
 
   await tap(page, /^Record and receipt/);
   await expect(page.getByLabel('Total paid: $85')).toBeVisible();

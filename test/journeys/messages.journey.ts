@@ -1,6 +1,14 @@
 import { range } from 'es-toolkit';
 import { paths } from '@domain/paths';
-import { expect, keeps, setPhone, shown, tap, test } from '../support/journey';
+import {
+  button,
+  expect,
+  keeps,
+  setPhone,
+  shown,
+  tap,
+  test,
+} from '../support/journey';
 
 const composer = page => page.getByRole('textbox', { name: 'Message' });
 const banner = page => page.locator('#system-banner');
@@ -19,6 +27,7 @@ test('messages: two people talk live, with an unread count and a retried send', 
     open(renter, paths.thread(booking.id)),
     open(host, 'messages'),
   ]);
+  await expect(shown(marcus, 'Ana Silva')).toBeVisible();
   await say(ana, 'Is there a child seat?');
   await say(ana, '<b>Or</b> a {{booster}}?');
   await expect(
@@ -88,6 +97,7 @@ test('notices: a banner shows only news, and a tap opens the trip', async ({
   expect(await banner(page).count()).toBe(0);
 
   await tap(page, /New message about/);
+  await button(page, /^Sent before the app was opened/).waitFor();
   await world.message(host, booking, 'Sent while the thread is open');
   await expect
     .poll(async () => (await world.db.need('threads', booking.id)).unreadBy)
@@ -114,8 +124,9 @@ test('notices: with notifications denied, the inbox and settings still work', as
   await expect(
     shown(page, 'Notifications are off on this phone'),
   ).toBeVisible();
-  await world.message(host, booking, 'The truck is washed');
   const unread = page.getByRole('img', { name: 'Unread', exact: true });
+  await expect(unread).toHaveCount(1);
+  await world.message(host, booking, 'The truck is washed');
   await expect(unread).toHaveCount(2);
   await tap(page, 'Mark all read');
   await expect(unread).toHaveCount(0);
@@ -135,9 +146,11 @@ test('reviews: each stays hidden until both are in', async ({
   open,
 }) => {
   const { host, renter, car, booking } = await world.trip('completed');
-  const [ana, marcus] = await Promise.all(
-    [renter, host].map(person => open(person, paths.review(booking.id))),
-  );
+  const [ana, marcus] = await Promise.all([
+    open(renter, paths.review(booking.id)),
+    open(host, paths.trip(booking.id)),
+  ]);
+  await tap(marcus, 'Write a review');
   await tap(ana, 'Send review');
   await expect(shown(ana, 'Choose from 1 to 5 stars.')).toBeVisible();
   await tap(ana, '4 stars', 'radio');

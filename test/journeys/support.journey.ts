@@ -59,6 +59,7 @@ test('dispute: a contested $120 claim is reduced to $80.50 on the evidence', asy
   await tap(phone, 'Contest');
   await write(phone, 'Why do you disagree?', 'Part of it was there.');
   await tap(phone, 'Send to support');
+  await sees(phone, /Support is weighing the evidence/);
 
   await tap(desk, /^Claims to decide/);
   await tap(desk, /\$120/);
