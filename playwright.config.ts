@@ -7,8 +7,6 @@ export default defineConfig({
   fullyParallel: true,
   // One per running stack; `npm test` starts more and says so.
   workers: 1,
-  // One that passes only at its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 25_000 },
   reporter: 'list',
