@@ -30,7 +30,7 @@ test('only the two adapters build a Firestore query, and only domain/queries des
       'git',
       [
         'grep',
-        '--untracked',
+        '--no-index',
         '-lE',
         pattern,
         '--',
