@@ -21,8 +21,15 @@ export const perform =
     _getState: unknown,
     { backend, device }: Outside,
   ): Promise<OutputOf<Name>> => {
+    const askedAt = device.clock.now();
     const reply = await callServer(backend, action, input, requestId);
-    dispatch(session.actions.clockCompared(reply.now - device.clock.now()));
+    dispatch(
+      session.actions.clockCompared({
+        askedAt,
+        serverTime: reply.now,
+        heardAt: device.clock.now(),
+      }),
+    );
     if ('refusal' in reply) {
       throw new Refused(reply.refusal.code, reply.refusal.facts);
     }

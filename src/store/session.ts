@@ -11,6 +11,8 @@ type Session = {
   actedAt: number;
 };
 
+type CallTimes = Record<'askedAt' | 'serverTime' | 'heardAt', number>;
+
 const initialState: Session = { online: true, clockSkew: 0, actedAt: 0 };
 
 export const session = createSlice({
@@ -26,10 +28,16 @@ export const session = createSlice({
     acted(state, { payload }: PayloadAction<number>) {
       state.actedAt = payload;
     },
-    clockCompared(state, { payload }: PayloadAction<number>) {
+    clockCompared(state, { payload }: PayloadAction<CallTimes>) {
+      // The phone may have slept mid-call, so an answer gives only bounds.
+      const { askedAt, serverTime, heardAt } = payload;
+      const skew = Math.max(
+        serverTime - heardAt,
+        Math.min(state.clockSkew, serverTime - askedAt),
+      );
       // Smaller differences are network delay, and not worth a render.
-      if (Math.abs(payload - state.clockSkew) > 5 * SECOND) {
-        state.clockSkew = payload;
+      if (Math.abs(skew - state.clockSkew) > 5 * SECOND) {
+        state.clockSkew = skew;
       }
     },
   },
