@@ -1,3 +1,4 @@
+import { drivingProblem } from '../licence';
 import type { Booking } from '../records/trips';
 import { deadlines } from './deadlines';
 import { carIsStillOut, freeExitReason } from './freeExit';
@@ -182,6 +183,10 @@ export const movesBeforeTrip = {
     dueAt: booking =>
       booking.remindedFor === 0 ? deadlines.checkInOpens(booking) : null,
     change: ({ booking }) => ({ remindedFor: deadlines.checkInOpens(booking) }),
-    tell: { renter: 'checkInOpen' },
+    tell: ({ booking, licence }) => ({
+      renter: drivingProblem(licence, booking.end, booking.timezone)
+        ? 'licenceBlocksCheckIn'
+        : 'checkInOpen',
+    }),
   }),
 };

@@ -22,6 +22,8 @@ export type Situation = {
   renterSuspended?: boolean;
 };
 
+type Told = Partial<Record<Party, NoticeKind>>;
+
 /** One row of the booking state table. */
 export type Move<Details = void> = {
   from: BookingStatus[];
@@ -32,7 +34,7 @@ export type Move<Details = void> = {
   to?: BookingStatus;
   /** What else changes, money included. */
   change?(situation: Situation, details: Details): Partial<Booking>;
-  tell?: Partial<Record<Party, NoticeKind>>;
+  tell?: Told | ((situation: Situation) => Told);
   /** The sum and the time that its notices and its line of the record name. */
   amount?(before: Booking, after: Booking): number;
   time?(after: Booking): number;

@@ -157,6 +157,18 @@ export const noticesBeforeTrip = {
       'Votre trajet en {{car}} commence le {{time}}. Faites l’état des lieux une fois devant la voiture.',
     ],
   },
+  licenceBlocksCheckIn: {
+    topic: 'problem',
+    urgent: true,
+    en: [
+      'You cannot check in yet',
+      'Your trip in the {{car}} starts {{time}}, but the car opens only with a verified, valid licence. Open the trip to see what you can do.',
+    ],
+    fr: [
+      'Vous ne pouvez pas encore prendre la voiture',
+      'Votre trajet en {{car}} commence le {{time}}, mais la voiture ne s’ouvre qu’avec un permis vérifié et valide. Ouvrez le trajet pour savoir que faire.',
+    ],
+  },
   carRunningLate: {
     topic: 'problem',
     urgent: true,

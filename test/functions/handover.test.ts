@@ -168,3 +168,17 @@ test('getting in after all closes the case', async () => {
     lockedOut: { settled: true },
   });
 });
+
+test.each([
+  ['verified', 'checkInOpen'],
+  ['pending', 'licenceBlocksCheckIn'],
+])(
+  'as check-in opens, a renter with a %s licence is told %s',
+  async (status, kind) => {
+    const renter = await world.person({ licence: { status } });
+    const { booking } = await world.trip('confirmed', { renter });
+    await world.passTo(booking.start - 30 * MINUTE);
+    const told = await noticesOf(world, renter);
+    expect(told.filter(each => /checkIn/i.test(each))).toEqual([kind]);
+  },
+);

@@ -65,8 +65,9 @@ export async function applyMove<Name extends MoveName>(
   }
   await saveBooking(work, after);
 
+  const told = typeof row.tell === 'function' ? row.tell(situation) : row.tell;
   for (const party of ['renter', 'host'] as const) {
-    const kind = row.tell?.[party];
+    const kind = told?.[party];
     if (kind) {
       await tell(
         work,
