@@ -82,7 +82,7 @@ test('payout: money waits, fails, is paid once, and can be traced', async ({
   await expect(page.getByLabel('Pending payout: $0')).toBeVisible();
   await tap(page, 'This month: $42.50');
   const download = page.waitForEvent('download');
-  await tap(page, /^Export \d{4} as CSV/);
+  await tap(page, /^Export June \d{4} as CSV/);
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Ford F-150 (8KRB150),Booking,55.00,0.00,12.50,42.50,USD',
   );

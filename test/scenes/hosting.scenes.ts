@@ -72,6 +72,7 @@ scene('a busy host', async ({ world, open, show }) => {
   await expect(shown(page, 'Overdue: Ford F-150')).toBeVisible();
   await show(page, 'hosting-dashboard', { tall: 1520 });
   await tap(page, /^This month: \$/);
+  await tap(page, 'Year', 'radio');
   await expect(shown(page, '9ELC303')).toBeVisible();
   await show(page, 'hosting-earnings');
   await tap(page, 'Back');
@@ -102,7 +103,7 @@ scene('a host of large sums, in French', async ({ world, open, show }) => {
   await expect(shown(page, 'vous gagnez')).toBeVisible();
   await show(page, 'hosting-dashboard-long', { tall: 1900 });
   await tap(page, /^Ce mois-ci: \d/);
-  await tap(page, 'juin', 'radio');
+  await shown(page, /^Exporter juin/).waitFor();
   await show(page, 'hosting-earnings-long');
   await tap(page, 'Retour');
   await tap(page, /^À vous verser/);

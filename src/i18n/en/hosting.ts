@@ -61,7 +61,7 @@ export const hosting = {
     byCar: 'By car',
     use_one: '{{count}} trip · {{hours}} h',
     use_other: '{{count}} trips · {{hours}} h',
-    unused: 'No finished trips',
+    unused: 'Booked, but no trip finished',
     howCounted:
       'Earnings are after fees and refunds, and count in the month a trip starts, booked trips included. Trips and hours count once the car is back.',
     none: 'No earnings in {{year}}',

@@ -65,7 +65,7 @@ export const hosting = {
     byCar: 'Par voiture',
     use_one: '{{count}} trajet · {{hours}} h',
     use_other: '{{count}} trajets · {{hours}} h',
-    unused: 'Aucun trajet terminé',
+    unused: 'Réservée, sans trajet terminé',
     howCounted:
       'Les revenus sont nets de frais et de remboursements. Ils comptent dans le mois où le trajet commence, réservations à venir comprises. Les trajets et les heures comptent au retour de la voiture.',
     none: 'Aucun revenu en {{year}}',

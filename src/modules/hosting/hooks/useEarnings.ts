@@ -30,10 +30,11 @@ export type EarningsView = NonNullable<ReturnType<typeof useEarnings>['view']>;
 
 /** The chosen year, and within it one currency and perhaps one month. */
 export function useEarnings() {
-  const thisYear = Number(useThisMonth().slice(0, 4));
+  const thisMonth = useThisMonth();
+  const thisYear = Number(thisMonth.slice(0, 4));
   const [year, setYear] = useState(thisYear);
   const [chosenCurrency, setCurrency] = useState('');
-  const [chosenMonth, setMonth] = useState<string | null>(null);
+  const [chosenMonth, setMonth] = useState<string | null>(thisMonth);
   const source = useList(earningMonthsOf(useMe().id, wholeYear(year)));
   const detailsOf = useCarDetails();
 
