@@ -57,5 +57,6 @@ async function main() {
 
 main().then(console.log, (error: Error) => {
   console.error(error.message);
-  process.exit(1);
+  // Exiting at once would leave a failed transaction holding its locks.
+  process.exitCode = 1;
 });
