@@ -6,9 +6,6 @@ import { Icon } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 
-/** For the back button on one side, and an action on the other. */
-const HEADER_BUTTON_ROOM = 50;
-
 function Pill({ isError, text }: { isError: boolean; text?: string }) {
   const styles = useStyles();
   const colour = isError ? 'onBrand' : 'page';
@@ -30,7 +27,7 @@ const drawToast = ({ type, text1, isVisible }: ToastConfigParams<unknown>) =>
 
 const config = { success: drawToast, error: drawToast };
 
-/** Over the page's title, so that what has just changed stays in sight. */
+/** Over the header, so that what has just changed stays in sight. Taps go through. */
 export function Toasts() {
   return (
     <Toast
@@ -45,9 +42,9 @@ const useStyles = themedStyles(palette => ({
   pill: {
     ...floating,
     alignSelf: 'stretch',
-    marginHorizontal: HEADER_BUTTON_ROOM,
+    marginHorizontal: 10,
     paddingHorizontal: 14,
-    paddingVertical: 12,
+    paddingVertical: 15,
     borderRadius: radius.card,
     backgroundColor: palette.text,
     pointerEvents: 'none',
