@@ -31,6 +31,7 @@ scene('a renter’s trips', async ({ world, open, show }) => {
 
   await tap(page, /Ford F-150/);
   await expect(shown(page, 'Plate 8KRB150')).toBeVisible();
+  await expect(shown(page, 'No smoking')).toBeVisible();
   await show(page, 'trips-confirmed', { tall: 1900 });
   await tap(page, 'Extend');
   await expect(shown(page, 'Pay $11 and extend')).toBeVisible();
@@ -45,6 +46,9 @@ scene('a renter’s trips', async ({ world, open, show }) => {
   await world.checkOut(booking);
   await expect(shown(page, 'The car is returned')).toBeVisible();
   await show(page, 'trips-completed', { tall: 1950 });
+  await tap(page, /^Book it again/);
+  await expect(shown(page, 'About this car')).toBeVisible();
+  await tap(page, 'Back');
   await tap(page, /^Record and receipt/);
   await expect(shown(page, 'Checked out')).toBeVisible();
   await show(page, 'trips-record', { tall: 1300 });

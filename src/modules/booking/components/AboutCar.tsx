@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { reviewsOfCar } from '@domain/queries/core';
 import type { Vehicle } from '@domain/records/cars';
 import { Card } from '@/components/Card/Card';
-import { Icon } from '@/components/Icon/Icon';
-import { Row } from '@/components/Layout/Layout';
+import { HouseRules } from '@/components/HouseRules/HouseRules';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { PersonRow } from '@/components/Person/PersonRow';
 import { RatingSummary } from '@/components/Rating/Rating';
@@ -34,12 +33,7 @@ export function AboutCar({ car }: { car: Vehicle }) {
       </Section>
       {car.houseRules.length > 0 && (
         <Section ruled icon="list-outline" title={t('car.rules')}>
-          {car.houseRules.map((rule, index) => (
-            <Row key={index} align="flex-start">
-              <Icon name="checkmark-circle" colour="brandText" />
-              <Text>{rule}</Text>
-            </Row>
-          ))}
+          <HouseRules rules={car.houseRules} />
         </Section>
       )}
       <Section

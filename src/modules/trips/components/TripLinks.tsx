@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Booking } from '@domain/records/trips';
+import type { Booking, Party } from '@domain/records/trips';
 import { RuledCard } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
 
-export function TripLinks({ booking }: { booking: Booking }) {
+type Props = { booking: Booking; party: Party };
+
+export function TripLinks({ booking, party }: Props) {
   const { t } = useTranslation(['trips', 'claims']);
   const navigation = useNavigation();
   const trip = { bookingId: booking.id };
@@ -18,14 +20,16 @@ export function TripLinks({ booking }: { booking: Booking }) {
           onPress={() => navigation.navigate('Evidence', trip)}
         />
       )}
-      <ListRow
-        icon="car-outline"
-        title={t('detail.listing')}
-        detail={t('detail.listingHint')}
-        onPress={() =>
-          navigation.navigate('Car', { vehicleId: booking.vehicleId })
-        }
-      />
+      {party === 'renter' && booking.status === 'completed' && (
+        <ListRow
+          icon="car-outline"
+          title={t('detail.again')}
+          detail={t('detail.againHint')}
+          onPress={() =>
+            navigation.navigate('Car', { vehicleId: booking.vehicleId })
+          }
+        />
+      )}
       <ListRow
         icon="receipt-outline"
         title={t('record.title')}

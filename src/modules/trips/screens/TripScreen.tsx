@@ -29,6 +29,7 @@ import { RenterPrice } from '../components/RenterPrice';
 import { Replacements } from '../components/Replacements';
 import { TripClaims } from '../components/TripClaims';
 import { TripLinks } from '../components/TripLinks';
+import { TripRules } from '../components/TripRules';
 import { TripTimes } from '../components/TripTimes';
 
 function TripPage({ booking, party }: { booking: Booking; party: Party }) {
@@ -70,6 +71,7 @@ function TripPage({ booking, party }: { booking: Booking; party: Party }) {
       >
         <PickupPlace booking={booking} />
       </Section>
+      {party === 'renter' && <TripRules booking={booking} />}
       <Section quiet title={t(`detail.person.${other}`)}>
         <Card>
           <PersonRow
@@ -94,7 +96,7 @@ function TripPage({ booking, party }: { booking: Booking; party: Party }) {
         <RenterPrice booking={booking} />
       )}
       <TripReviews booking={booking} />
-      <TripLinks booking={booking} />
+      <TripLinks booking={booking} party={party} />
       {party === 'host' ? (
         <HostCancel booking={booking} />
       ) : (
