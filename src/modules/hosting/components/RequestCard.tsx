@@ -27,9 +27,9 @@ export function RequestCard({ booking }: { booking: Booking }) {
           <ListRow
             leading={<CarThumb photoUrl={booking.car.photoUrl} />}
             title={car}
-            detail={times}
             onPress={() => navigation.navigate('Trip', { bookingId })}
           />
+          <Text>{times}</Text>
           <Row justify="space-between" wrap>
             <Text>
               {t('needs.youEarn', { length: format.duration(end - start) })}

@@ -93,7 +93,7 @@ export function LicenceRow({ item }: { item: User }) {
               wait: format.duration(wait),
             })
       }
-      aside={<Age at={submittedAt} />}
+      tag={<Age at={submittedAt} />}
       onPress={() => navigation.navigate('DeskLicence', { userId: item.id })}
     />
   );
