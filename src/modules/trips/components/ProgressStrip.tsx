@@ -34,9 +34,7 @@ export function ProgressStrip({ booking }: { booking: Booking }) {
           <Text
             variant={index === reached ? 'metaStrong' : 'meta'}
             colour={index === reached ? 'brandText' : 'muted'}
-            numberOfLines={1}
             maxFontSizeMultiplier={1.25}
-            style={styles.name}
           >
             {name}
           </Text>
@@ -49,7 +47,11 @@ export function ProgressStrip({ booking }: { booking: Booking }) {
 const useStyles = themedStyles(palette => ({
   // Equal, until a long name needs some of a short one's room.
   stage: { flexGrow: 1, flexShrink: 1 },
-  name: { minWidth: 56 },
-  bar: { height: 5, borderRadius: 3, backgroundColor: palette.line },
+  bar: {
+    minWidth: 54,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: palette.line,
+  },
   reached: { backgroundColor: palette.brandText },
 }));
