@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { Booking, Party } from '@domain/records/trips';
 import { RuledCard } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { useRecord } from '@/hooks/useRecords';
 
 type Props = { booking: Booking; party: Party };
 
 export function TripLinks({ booking, party }: Props) {
   const { t } = useTranslation(['trips', 'claims']);
   const navigation = useNavigation();
+  const hasRented = party === 'renter' && booking.status === 'completed';
+  const car = useRecord('vehicles', hasRented ? booking.vehicleId : null).data;
   const trip = { bookingId: booking.id };
   return (
     <RuledCard>
@@ -20,14 +23,12 @@ export function TripLinks({ booking, party }: Props) {
           onPress={() => navigation.navigate('Evidence', trip)}
         />
       )}
-      {party === 'renter' && booking.status === 'completed' && (
+      {car?.status === 'active' && (
         <ListRow
           icon="car-outline"
           title={t('detail.again')}
           detail={t('detail.againHint')}
-          onPress={() =>
-            navigation.navigate('Car', { vehicleId: booking.vehicleId })
-          }
+          onPress={() => navigation.navigate('Car', { vehicleId: car.id })}
         />
       )}
       <ListRow
