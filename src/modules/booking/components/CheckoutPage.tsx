@@ -94,17 +94,17 @@ export function CheckoutPage({ car, open, onChangeTimes }: Props) {
         <Text colour="muted">
           {t(car.instantBook ? 'checkout.chargedNow' : 'checkout.heldNow')}
         </Text>
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('checkout.later')}
+          detail={t('checkout.laterHint', { late })}
+        />
         {checkout.card && (
           <CardChoice
             cardId={checkout.card.id}
             onChange={checkout.chooseCard}
           />
         )}
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={t('checkout.later')}
-          detail={t('checkout.laterHint', { late })}
-        />
       </Section>
     </PhotoPage>
   );
