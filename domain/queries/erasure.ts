@@ -59,3 +59,13 @@ export const unsettledClaimsOf = (userId: string) =>
     ],
     limit: limits.tripsEndedAtOnce,
   });
+
+/** Of trips that are over, but whose money is not settled. */
+export const heldEarningsOf = (hostId: string) =>
+  query('earnings', {
+    where: [
+      ['hostId', '==', hostId],
+      ['heldBy', 'in', ['payment', 'claim', 'support']],
+    ],
+    limit: limits.tripsEndedAtOnce,
+  });

@@ -201,3 +201,27 @@ test('an erasure that keeps being interrupted finishes, over many pages', async 
   );
   expect(await returned()).toEqual([5500]);
 });
+
+test.each([
+  ['approve', 'payoutPending'],
+  ['declineCapture', 'accepted'],
+])(
+  'a no-show’s earnings refuse while its card is still to be charged: %s',
+  async (card, afterwards) => {
+    const capture = jest
+      .spyOn(world.server.payments, 'capture')
+      .mockRejectedValue(new GatewayDown('Down'));
+    const { host, booking } = await world.trip('confirmed');
+    await world.passTo(booking.end);
+    expect(await statusOf(booking)).toBe('cancelled');
+    expect((await previewOf(host)).blockers).toEqual([
+      { code: 'payoutPending', facts: { amount: 4250, currency: 'USD' } },
+    ]);
+    expect(await outcomeOf(deleteAccount(host))).toBe('payoutPending');
+
+    capture.mockRestore();
+    await world.control({ card });
+    await world.pass(HOUR);
+    expect(await outcomeOf(deleteAccount(host))).toBe(afterwards);
+  },
+);

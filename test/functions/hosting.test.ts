@@ -3,10 +3,9 @@ import { waitReason } from '@domain/earnings/earning';
 import { failedPayouts } from '@domain/queries/hosting';
 import { DAY, HOUR, MINUTE } from '@domain/time';
 import { sweepJobs } from '@server/entryPoints';
-import { pendingPayoutOf } from '@server/hosting/totals';
 import { closeCase, escalate, tripCaseId } from '@server/trips/escalate';
 import { connectClients, isAllowed } from '../support/client';
-import { inTransaction, refund } from '../support/hosting';
+import { pendingPayoutOf, inTransaction, refund } from '../support/hosting';
 import { noticesOf, testWorld } from '../support/world';
 
 const world = testWorld();

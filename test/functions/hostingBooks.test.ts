@@ -9,8 +9,7 @@ import { readStatement, statementCsv } from '@domain/earnings/statement';
 import { earningMonthsOf, waitingEarnings } from '@domain/queries/hosting';
 import { DAY, HOUR } from '@domain/time';
 import { hosting } from '@/i18n/en/hosting';
-import { pendingPayoutOf } from '@server/hosting/totals';
-import { refund } from '../support/hosting';
+import { pendingPayoutOf, refund } from '../support/hosting';
 import { testWorld } from '../support/world';
 
 const world = testWorld();

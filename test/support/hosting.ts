@@ -2,6 +2,7 @@ import { emptyOutbox } from '@server/core/jobs';
 import { startRun } from '@server/core/run';
 import { jobHandlers } from '@server/registry';
 import { applyMove } from '@server/trips/applyMove';
+import { pendingAmounts } from '@domain/earnings/earning';
 
 /** One server transaction, and then the jobs that it owes. */
 export async function inTransaction(world, body) {
@@ -17,3 +18,6 @@ export const refund = (world, { id }, amount) =>
       note: 'Goodwill',
     }),
   );
+
+export const pendingPayoutOf = async (db, hostId) =>
+  pendingAmounts(await db.get('balances', hostId));

@@ -2,10 +2,11 @@ import { pick, sumBy } from 'es-toolkit';
 import type { DeletionPreview, TripToEnd } from '@domain/api/erasure';
 import { renterExit } from '@domain/booking/moves';
 import { amountKept } from '@domain/booking/payments';
+import { pendingAmounts } from '@domain/earnings/earning';
 import { wordHostLeft } from '@domain/erasure';
 import { carName } from '@domain/format';
 import { limits } from '@domain/limits';
-import { unsettledClaimsOf } from '@domain/queries/erasure';
+import { heldEarningsOf, unsettledClaimsOf } from '@domain/queries/erasure';
 import {
   activeTripsOfHost,
   activeTripsOfRenter,
@@ -17,7 +18,6 @@ import type { Refusal } from '@domain/refusal';
 import { sideOf } from '@domain/threads';
 import { applyClaimMove } from '../claims/applyClaimMove';
 import type { Work } from '../core/run';
-import { pendingPayoutOf } from '../hosting/totals';
 import { applyMove, situationOf } from '../trips/applyMove';
 
 async function tripsOf(
@@ -31,22 +31,31 @@ async function tripsOf(
   return lists.flat();
 }
 
-/** What the trips ahead have earned goes back with them, so it blocks nothing. */
+/** The host's balance, as it will be once the trips ahead are cancelled. */
 async function payoutBlockers(work: Work, userId: string, ahead: Booking[]) {
-  const goingBack = (currency: string) =>
-    sumBy(
-      ahead
-        .filter(trip => trip.hostId === userId && trip.currency === currency)
-        .flatMap(trip => trip.payments),
-      payment => payment.hostPosted,
+  const [balance, held] = await Promise.all([
+    work.get('balances', userId),
+    work.list(heldEarningsOf(userId)),
+  ]);
+  const pending = { ...balance?.pending };
+  const add = ({ currency }: Booking, amount: number) =>
+    (pending[currency] = (pending[currency] ?? 0) + amount);
+
+  for (const trip of ahead.filter(({ hostId }) => hostId === userId)) {
+    add(trip, -sumBy(trip.payments, payment => payment.hostPosted));
+  }
+  // Money that is yet to be captured is in no balance, but is earned all the same.
+  for (const { id } of held) {
+    const trip = await work.need('bookings', id);
+    const uncaptured = trip.payments.filter(({ state }) => state === 'held');
+    add(
+      trip,
+      sumBy(uncaptured, payment => payment.hostKeeps),
     );
-  return (await pendingPayoutOf(work, userId))
-    .map(({ amount, currency }) => ({
-      amount: amount - goingBack(currency),
-      currency,
-    }))
-    .filter(({ amount }) => amount > 0)
-    .map((facts): Refusal => ({ code: 'payoutPending', facts }));
+  }
+  return pendingAmounts({ id: userId, pending }).map(
+    (facts): Refusal => ({ code: 'payoutPending', facts }),
+  );
 }
 
 async function toEnd(

@@ -16,7 +16,11 @@ export async function keepEarning(
     const timeInUse = after.completedAt - (after.checkIn?.at ?? after.start);
     addToMonth(work, after, { trips: 1, timeInUse });
   }
-  if (!after.payments.some(payment => payment.state === 'captured')) {
+  // A trip can end while the processor is down, with its capture still to come.
+  const mayEarn =
+    after.payments.some(payment => payment.state === 'captured') ||
+    (after.stopped && after.confirmedAt);
+  if (!mayEarn) {
     return;
   }
   const stored = await work.get('earnings', after.id);

@@ -1,9 +1,7 @@
 import { carName } from '@domain/format';
-import { pendingAmounts } from '@domain/earnings/earning';
 import type { CarTotals } from '@domain/records/earnings';
 import type { Booking } from '@domain/records/trips';
 import { monthOf } from '@domain/zones';
-import type { Reader } from '../core/database';
 import type { Work } from '../core/run';
 
 export function addToMonth(
@@ -35,7 +33,3 @@ export const addToPending = (
     { id: hostId },
     { pending: { [currency]: amount } },
   );
-
-/** Held, failed and not-yet-due earnings all count, those of future trips too. */
-export const pendingPayoutOf = async (reader: Reader, hostId: string) =>
-  pendingAmounts(await reader.get('balances', hostId));
