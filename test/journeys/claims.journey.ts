@@ -34,6 +34,7 @@ test('claim: the host compares photos and files, and the renter accepts and is c
   await tap(hostPage, 'Left side', 'radio');
   await tap(hostPage, 'Photo 1: Add a photo');
   await tap(hostPage, 'Take a photo');
+  await hostPage.getByLabel('Photo 1: Uploaded').waitFor();
   await hostPage.getByLabel('What happened?').fill('The door is scratched.');
   await hostPage.getByLabel('Amount').fill('120,50');
   await tap(hostPage, 'Send claim');
